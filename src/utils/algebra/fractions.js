@@ -1,0 +1,68 @@
+// Transforms of quotients and common factors in the canonical tree.
+import * as Q from '../number/rational.js';
+import * as C from './canonical.js';
+import { factorPolynomial } from './factorPolynomial.js';
+import * as P from './polynomial.js';
+
+/** A term as [numerator, denominator], as it stands. */
+export function splitFraction(a) {
+  const coefficient = C.coefficientOf(a);
+  const factors = C.factorsOf(a).filter((factor) => !C.isNum(factor));
+  const isBelow = (factor) => C.looksNegative(C.exponentOf(factor));
+  return [
+    C.mul(C.num(Q.numerator(coefficient)), ...factors.filter((factor) => !isBelow(factor))),
+    C.mul(C.num(Q.denominator(coefficient)), ...factors.filter(isBelow).map((factor) => C.pow(factor, C.MINUS_ONE))),
+  ];
+}
+
+/** A term's factors by key, each as a base to a rational power. e^(2x) counts as (eˣ)². */
+function powersOf(term) {
+  const powers = new Map();
+  for (const factor of C.factorsOf(term)) {
+    if (C.isNum(factor)) continue;
+    const exponent = C.exponentOf(factor);
+    const base = C.pow(C.baseOf(factor), C.withoutCoefficient(exponent));
+    powers.set(base.key, { base, exponent: C.coefficientOf(exponent) });
+  }
+  return powers;
+}
+
+/** A sum as [common, rest]: each base to its lowest power in any term, so `rest` has no denominators. */
+export function splitCommonFactor(sum) {
+  const terms = C.termsOf(sum);
+  const powers = terms.map(powersOf);
+  const bases = new Map(powers.flatMap((term) => [...term].map(([key, { base }]) => [key, base])));
+  const lowest = (key) =>
+    powers.map((term) => term.get(key)?.exponent ?? Q.ZERO).reduce((a, b) => (Q.compare(a, b) < 0 ? a : b));
+  const size = terms.map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
+  if (Q.isZero(size)) return [C.ONE, sum];
+  const common = C.mul(
+    C.num(terms.every(C.looksNegative) ? Q.neg(size) : size),
+    ...[...bases].map(([key, base]) => C.pow(base, C.num(lowest(key)))),
+  );
+  return [common, C.add(...terms.map((term) => C.div(term, common)))];
+}
+
+/** One fraction over the lowest common denominator, common factors taken out, nothing expanded. Functions and roots keep their insides. */
+export function together(a) {
+  if (a.kind === 'add') return C.mul(...splitCommonFactor(C.mapArgs(a, together)));
+  if (a.kind === 'mul') return C.mapArgs(a, together);
+  return a.kind === 'pow' && C.isInteger(a.args[1]) ? C.pow(together(a.args[0]), a.args[1]) : a;
+}
+
+/** `a` as {numerator, denominator}, polynomials in `x` with nothing cancelled, or undefined if it is no such quotient. */
+export function asRationalFunction(a, x) {
+  const [numerator, denominator] = splitFraction(together(a)).map((part) => P.fromCanonical(part, x));
+  return numerator && denominator?.length ? { numerator, denominator } : undefined;
+}
+
+/** Factors every polynomial in `x` that is a factor of `a` or a whole power's base, which also cancels what they share. */
+export function factor(a, x) {
+  if (a.kind === 'mul') return C.mapArgs(a, (part) => factor(part, x));
+  if (a.kind === 'pow' && C.isInteger(a.args[1])) return C.pow(factor(a.args[0], x), a.args[1]);
+  const polynomial = a.kind === 'add' ? P.fromCanonical(a, x) : undefined;
+  if (!polynomial) return a;
+  if (polynomial.length === 0) return C.ZERO;
+  const { content, factors } = factorPolynomial(polynomial);
+  return C.mul(C.num(content), ...factors.map((part) => C.pow(P.toCanonical(part.factor, x), C.num(part.power))));
+}

@@ -1,0 +1,111 @@
+// The canonical tree's nodes and the questions asked of them. canonical.js builds them in normal form.
+// A node is {kind, args, key, name, value}; two nodes are equal exactly when their keys are.
+import { OUT_OF_BUDGET, spend } from '../number/budget.js';
+import * as Q from '../number/rational.js';
+import { CONSTANT_VALUES, FUNCTIONS, realPower } from '../expr/functions.js';
+
+const NO_ARGS = [];
+const MAX_KEY_LENGTH = 40000;
+
+const leaf = (kind, key, name, value) => ({ kind, args: NO_ARGS, key, name, value });
+
+/** Builds a node as it is given. Only the constructors in this folder should. */
+export function branch(kind, args, name) {
+  let key = `${name ?? kind[0]}(${args[0].key}`;
+  for (let i = 1; i < args.length; i++) key += `,${args[i].key}`;
+  if (key.length > MAX_KEY_LENGTH) throw OUT_OF_BUDGET;
+  spend(1 + key.length / 64);
+  return { kind, args, key: `${key})`, name, value: undefined };
+}
+
+/** From a whole double or a fraction. */
+export function num(value) {
+  const exact = typeof value === 'number' ? Q.of(value) : value;
+  return leaf('num', Q.toText(exact), undefined, exact);
+}
+export const ratio = (n, d) => num(Q.of(n, d));
+export const sym = (name) => leaf('sym', `$${name}$`, name, undefined);
+export const constant = (name) => leaf('const', `#${name}`, name, undefined);
+
+export const ZERO = num(0);
+export const ONE = num(1);
+export const TWO = num(2);
+export const MINUS_ONE = num(-1);
+export const HALF = ratio(1, 2);
+export const PI = constant('pi');
+export const E = constant('e');
+export const I = constant('i');
+
+export const equals = (a, b) => a.key === b.key;
+export const isNum = (a) => a.kind === 'num';
+export const isZero = (a) => a.key === '0';
+export const isOne = (a) => a.key === '1';
+export const isInteger = (a) => a.kind === 'num' && Q.isInteger(a.value);
+export const isFn = (a, name) => a.kind === 'fn' && a.name === name;
+export const isConstant = (a) => !a.key.includes('$');
+/** Whether `part`, a symbol or any larger node, occurs in `a`. */
+export const contains = (a, part) =>
+  part.kind === 'sym' ? a.key.includes(part.key) : a.key === part.key || a.args.some((arg) => contains(arg, part));
+export const size = (a) => a.args.reduce((count, arg) => count + size(arg), 1);
+
+export const termsOf = (a) => (a.kind === 'add' ? a.args : [a]);
+export const factorsOf = (a) => (a.kind === 'mul' ? a.args : [a]);
+export const baseOf = (a) => (a.kind === 'pow' ? a.args[0] : a);
+export const exponentOf = (a) => (a.kind === 'pow' ? a.args[1] : ONE);
+/** The fraction in front of a term. */
+export const coefficientOf = (a) =>
+  a.kind === 'num' ? a.value : a.kind === 'mul' && isNum(a.args[0]) ? a.args[0].value : Q.ONE;
+export const looksNegative = (a) => Q.sign(coefficientOf(a)) < 0;
+
+/** A term without the fraction in front. */
+export function withoutCoefficient(a) {
+  if (a.kind === 'num') return ONE;
+  if (a.kind !== 'mul' || !isNum(a.args[0])) return a;
+  return a.args.length === 2 ? a.args[1] : branch('mul', a.args.slice(1));
+}
+
+/** The value as a double, with `values` by letter; NaN where it is undefined or a letter is missing. */
+export function toNumber(a, values = {}) {
+  const part = (i) => toNumber(a.args[i], values);
+  switch (a.kind) {
+    case 'num':
+      return Q.toNumber(a.value);
+    case 'const':
+      return CONSTANT_VALUES[a.name] ?? NaN;
+    case 'sym':
+      return values[a.name] ?? NaN;
+    case 'add':
+      return a.args.reduce((total, _, i) => total + part(i), 0);
+    case 'mul':
+      return a.args.reduce((product, _, i) => product * part(i), 1);
+    case 'pow':
+      return realPower(part(0), part(1));
+    default:
+      return FUNCTIONS[a.name].value(part(0));
+  }
+}
+
+/** The sign of a constant: 1, −1 or 0, or undefined where it has letters or its terms cancel too closely to tell. */
+export function constantSign(a) {
+  if (a.kind === 'num') return Q.sign(a.value);
+  if (!isConstant(a)) return undefined;
+  if (a.kind === 'mul') return a.args.reduce((sign, factor) => sign * constantSign(factor), 1) || undefined;
+  const values = termsOf(a).map((term) => toNumber(term));
+  const total = values.reduce((sum, value) => sum + value);
+  const scale = a.kind === 'fn' ? 1 : Math.max(...values.map(Math.abs));
+  return Math.abs(total) > 1e-13 * scale ? Math.sign(total) : undefined;
+}
+
+const NEVER_NEGATIVE = new Set(['abs', 'cosh', 'sech', 'acos', 'asec', 'acosh']);
+
+/** True only where its form shows that `a` is at least 0 wherever it is defined. */
+export function isNonNegative(a) {
+  if (isConstant(a)) return constantSign(a) >= 0;
+  if (a.kind === 'fn') return NEVER_NEGATIVE.has(a.name);
+  if (a.kind !== 'pow') return a.kind !== 'sym' && a.args.every(isNonNegative);
+  const [base, exponent] = a.args;
+  return (
+    (isNum(exponent) && (Q.hasEvenNumerator(exponent.value) || Q.hasEvenDenominator(exponent.value))) ||
+    isNonNegative(base)
+  );
+}

@@ -1,0 +1,56 @@
+import { replace, sameTree } from '../expr/traverse.js';
+
+/**
+ * The step builder: the only way to move the current line, so the answer is always the last line.
+ *
+ * A step is {rule, params, before, after, claim, variable, where, substeps, changed, table, ...}. `rule` is the
+ * catalog key of its sentence, and `claim` names the check in check.js that it must pass. The `options` of a
+ * step are copied onto it, over the `defaults` of the derivation:
+ *   substeps  routine work that folds under the step
+ *   changed   the nodes of `after` to mark, where the difference from `before` is not what matters
+ *   table     {head, rows} of written trees or messages
+ *   where     letters that stand for trees in `variable`, such as {u: x² + 1}
+ */
+export function derive(start, defaults) {
+  const steps = [];
+  let shared = { claim: 'equal', variable: 'x', where: {}, ...defaults };
+  let line = start;
+
+  const derivation = {
+    steps,
+    get line() {
+      return line;
+    },
+
+    /** Moves the line. A step that would leave it as it was is dropped. */
+    step(rule, params, after, options) {
+      if (!sameTree(line, after)) steps.push({ ...shared, rule, params, before: line, after, ...options });
+      line = after;
+      return derivation;
+    },
+
+    /** Moves the line by swapping one of its nodes. */
+    replace(rule, params, target, replacement, options) {
+      return derivation.step(rule, params, replace(line, target, replacement), { changed: [replacement], ...options });
+    },
+
+    /** A side calculation or a remark, which leaves the line alone. `math` is optional, and is checked as a statement. */
+    note(rule, params, math, options) {
+      steps.push({ ...shared, claim: math ? 'statement' : 'definition', rule, params, after: math, ...options });
+      return derivation;
+    },
+
+    /** From here on the letter `name` stands for `tree` when steps are checked. */
+    define(name, tree) {
+      shared = { ...shared, where: { ...shared.where, [name]: tree } };
+      return derivation;
+    },
+
+    /** A derivation for sub-steps, with the same claim and letters. It starts from the current line by default. */
+    aside: (from = line, options = {}) => derive(from, { ...shared, ...options }),
+  };
+  return derivation;
+}
+
+/** Every step and sub-step, in reading order. */
+export const allSteps = (steps) => steps.flatMap((step) => [step, ...allSteps(step.substeps ?? [])]);

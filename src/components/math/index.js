@@ -1,0 +1,3 @@
+export { MathGlyphs, MathSvg } from './MathGlyphs.js';
+export { MathLabel, MathView } from './MathView.js';
+export { Sentence } from './Sentence.js';

@@ -1,0 +1,30 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { createWording } from '../../utils/notation/wording.js';
+import { MAX_FONT_SCALE, dark as darkColors, light as lightColors } from './theme.js';
+
+const ThemeContext = createContext();
+const WordingContext = createContext();
+
+/** Gives the components below it their colours, direction, language and number format. */
+export function AppearanceProvider({ dark, rtl, locale, decimals, children }) {
+  const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const theme = useMemo(
+    () => ({ dark, rtl, fontScale, colors: dark ? darkColors : lightColors }),
+    [dark, rtl, fontScale],
+  );
+  const wording = useMemo(() => createWording(t, { locale, decimals }), [t, locale, decimals]);
+  return (
+    <ThemeContext value={theme}>
+      <WordingContext value={wording}>{children}</WordingContext>
+    </ThemeContext>
+  );
+}
+
+/** {colors, dark, rtl, fontScale} */
+export const useTheme = () => useContext(ThemeContext);
+
+/** {format, text, spoken, parts}; see createWording. For a sentence with no parameters, react-i18next's `t` will do. */
+export const useWording = () => useContext(WordingContext);

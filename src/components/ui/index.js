@@ -1,0 +1,13 @@
+export { AppearanceProvider, useTheme, useWording } from './Appearance.js';
+export { AppText } from './AppText.js';
+export { Button, IconButton } from './Button.js';
+export { Chip, Chips } from './Chips.js';
+export { Directed } from './Directed.js';
+export { ErrorBoundary } from './ErrorBoundary.js';
+export { ICON_FONT, Icon } from './Icon.js';
+export { Card, Column, Row } from './Layout.js';
+export { DOCK_HEIGHT, Pane, Screen, useDock, usePaneStyle, useTwoPanes } from './Screen.js';
+export { Stepper } from './Stepper.js';
+export { TextBox } from './TextBox.js';
+export { Touchable } from './Touchable.js';
+export * from './theme.js';

@@ -1,0 +1,10 @@
+// A method for quadratics is {name, applies(coefficients), explain(unknown), solve(work, write, sides)}.
+import { completingSquare } from './completingSquare.js';
+import { factoring } from './factoring.js';
+import { formula } from './formula.js';
+import { squareRoots } from './squareRoots.js';
+
+/** The first is the default. */
+export const METHODS = [formula, factoring, completingSquare, squareRoots];
+
+export const methodNamed = (name) => METHODS.find((method) => method.name === name) ?? formula;

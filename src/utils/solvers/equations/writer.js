@@ -1,0 +1,41 @@
+// Writes coefficients and polynomials in the student's own style: their letter, and decimals if they typed decimals.
+import * as Q from '../../number/rational.js';
+import { some } from '../../expr/traverse.js';
+import * as W from '../../expr/written.js';
+import * as C from '../../algebra/canonical.js';
+import { toWritten } from '../../algebra/toWritten.js';
+import { contentOf, isNegated, product } from './constants.js';
+
+export const ZERO = W.num(0);
+export const squared = (tree) => W.pow(tree, W.num(2));
+export const sumOf = (terms) =>
+  terms.length ? W.add(...terms.flatMap((term) => (term.type === 'add' ? term.args : [term]))) : ZERO;
+export const hasDecimals = (tree) => some(tree, (node) => node.type === 'num' && !Q.isInteger(node.value));
+
+/** `unknown` is a letter, or a bracket that is treated as one. Coefficients are listed constant first. */
+export function createWriter(unknown, decimals) {
+  function number(value) {
+    if (C.isNum(value)) return decimals ? W.exactDecimal(value.value) : W.num(value.value);
+    const below = Q.denominator(contentOf([value]));
+    if (value.kind !== 'add' || Q.isOne(below)) return toWritten(value);
+    return W.div(toWritten(product(value, C.num(below))), W.num(below));
+  }
+
+  /** `value` times written factors, with no 1 in front and the sign outside. */
+  function multiple(value, ...factors) {
+    if (factors.length === 0) return number(value);
+    if (isNegated(value)) return W.neg(multiple(C.neg(value), ...factors));
+    if (C.isOne(value)) return W.mul(...factors);
+    const front = number(value);
+    return W.mul(...(front.type === 'mul' ? front.args : [front]), ...factors);
+  }
+
+  const term = (value, degree) =>
+    degree === 0 ? number(value) : multiple(value, degree === 1 ? unknown : W.pow(unknown, W.num(degree)));
+  const terms = (coefficients) =>
+    coefficients.flatMap((value, degree) => (C.isZero(value) ? [] : [term(value, degree)])).reverse();
+  const polynomial = (coefficients) => sumOf(terms(coefficients));
+  const equation = ({ left, right }) => W.eq(polynomial(left), polynomial(right));
+
+  return { unknown, decimals, number, multiple, term, terms, polynomial, equation };
+}

@@ -1,0 +1,49 @@
+// Where to look for sign changes. The points follow the expression, so the zeros found do not depend on the view.
+import { compile } from '../expr/compile.js';
+import { collect, mentions } from '../expr/traverse.js';
+import { ascending } from './signChanges.js';
+
+const WAVE = /^(sin|cos|tan|sec|csc|cot)$/;
+const EVEN_CELLS = 96;
+const LARGEST_PHASE_STEP = 1;
+// Homework happens near the origin, however wide the view.
+const NEAR_ORIGIN = Array.from({ length: 60 }, (_, i) => 0.0013 * 1.6 ** i).flatMap((x) => [x, -x]);
+const APPROACH = [1e-2, 1e-3, 1e-4, 1e-6, 1e-8, 1e-11, 1e-14, 1e-100];
+
+/** The angles inside the tree's trigonometric functions, as functions of the variable. */
+export const phasesOf = (tree, variable) =>
+  collect(tree, (node) => node.type === 'fn' && WAVE.test(node.name) && mentions(node, variable)).map((node) =>
+    compile(node.args[0], variable),
+  );
+
+/** The points that are worth trying anywhere from `from` to `to`. */
+export function baseGrid(from, to) {
+  const even = Array.from({ length: EVEN_CELLS - 1 }, (_, i) => from + ((to - from) * (i + 1)) / EVEN_CELLS);
+  return ascending([from, to, ...even, ...[0, ...NEAR_ORIGIN].filter((x) => x > from && x < to)]);
+}
+
+/** The points strictly between two singular points, closing in on each. Either may be infinite, for none. */
+export function gridBetween(base, left, right) {
+  const reach = Math.min(right - left, base[base.length - 1] - base[0]);
+  const closingIn = (end, direction) =>
+    [0.5, 0.3, 0.1, ...APPROACH]
+      .map((share) => end + direction * share * reach)
+      .filter((x) => Math.abs(x - end) > 1e-13 * Math.abs(end) && x > base[0] && x < base[base.length - 1]);
+  const inside = base.filter((x) => x > left && x < right);
+  return ascending([...inside, ...closingIn(left, 1), ...closingIn(right, -1)]);
+}
+
+/** Halves cells until no wave can hide in one. Returns undefined if that takes more than `limit` points. */
+export function followWaves(grid, phases, limit) {
+  const isCoarse = (a, b) => phases.some((phase) => Math.abs(phase(b) - phase(a)) > LARGEST_PHASE_STEP);
+  const points = grid.slice(0, 1);
+  const ahead = grid.slice(1).reverse();
+  while (ahead.length > 0) {
+    if (points.length + ahead.length > limit) return undefined;
+    const last = points[points.length - 1];
+    const next = ahead[ahead.length - 1];
+    if (isCoarse(last, next)) ahead.push((last + next) / 2);
+    else points.push(ahead.pop());
+  }
+  return points;
+}

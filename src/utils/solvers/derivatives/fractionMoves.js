@@ -1,0 +1,184 @@
+// Moves on a fraction {top, bottom} of canonical trees. The two are kept apart so that cancelling is a step of its own.
+// A move returns the new fraction with the `key` and canonical `params` of its sentence, or undefined if it does not apply.
+import * as Q from '../../number/rational.js';
+import * as C from '../../algebra/canonical.js';
+import { expand } from '../../algebra/expand.js';
+import { splitCommonFactor, together } from '../../algebra/fractions.js';
+import * as P from '../../algebra/polynomial.js';
+
+const MAX_EXPANDED_TERMS = 64;
+
+export const isSum = (a) => a.kind === 'add';
+export const isBelow = (a) => a.kind === 'pow' && C.isNum(a.args[1]) && C.looksNegative(a.args[1]);
+export const sharedNumber = (sum) => C.termsOf(sum).map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
+export const valueOf = ({ top, bottom }) => (C.isOne(bottom) ? top : C.div(top, bottom));
+
+export function asFraction(a) {
+  const factors = C.factorsOf(a).filter((factor) => !C.isNum(factor));
+  const coefficient = C.coefficientOf(a);
+  if (Q.isInteger(coefficient) && !factors.some(isBelow)) return { top: a, bottom: C.ONE };
+  const below = factors.filter(isBelow).map((factor) => C.pow(factor, C.MINUS_ONE));
+  return {
+    top: C.mul(C.num(Q.numerator(coefficient)), ...factors.filter((factor) => !isBelow(factor))),
+    bottom: C.mul(C.num(Q.denominator(coefficient)), ...below),
+  };
+}
+
+function termCount(a) {
+  if (isSum(a)) return a.args.reduce((count, term) => count + termCount(term), 0);
+  if (a.kind === 'mul') return a.args.reduce((count, factor) => count * termCount(factor), 1);
+  const isWholePower = a.kind === 'pow' && C.isInteger(a.args[1]) && !isBelow(a);
+  return isWholePower ? termCount(a.args[0]) ** C.toNumber(a.args[1]) : 1;
+}
+
+const expandIfShort = (a) => (termCount(a) <= MAX_EXPANDED_TERMS ? expand(a) : a);
+const hasFraction = (a) =>
+  isBelow(a) || (C.isNum(a) ? !C.isInteger(a) : (isSum(a) || a.kind === 'mul') && a.args.some(hasFraction));
+
+/** 1 − (x/3)² is (9 − x²)/9, and the 9 can then leave a root. The sign stays inside. */
+function wholeInside(sum, exponent) {
+  const expanded = expandIfShort(sum);
+  if (!hasFraction(expanded)) {
+    if (expanded === sum || C.size(expanded) > C.size(sum)) return sum;
+    return C.isInteger(exponent) ? together(expanded) : expanded;
+  }
+  const { top, bottom } = asFraction(together(expanded));
+  const whole = expandIfShort(top);
+  const size = C.num(sharedNumber(whole));
+  return C.mul(size, C.div(C.add(C.div(whole, size)), bottom));
+}
+
+function withWholeInsides(a) {
+  if (isSum(a) || a.kind === 'mul') return C.mapArgs(a, withWholeInsides);
+  if (a.kind !== 'pow' || !isSum(a.args[0]) || !C.isNum(a.args[1]) || (C.isInteger(a.args[1]) && !isBelow(a))) return a;
+  const inside = wholeInside(...a.args);
+  return C.equals(inside, a.args[0]) ? a : C.pow(inside, a.args[1]);
+}
+
+export function workOutInsides(fraction) {
+  const value = valueOf(fraction);
+  const changed = withWholeInsides(value);
+  return C.equals(changed, value) ? undefined : { ...asFraction(changed), key: 'derivative.tidy.insides' };
+}
+
+export function multiplyOutAll(fraction) {
+  const value = valueOf(fraction);
+  const top = expandIfShort(value);
+  if (C.equals(top, value)) return undefined;
+  return {
+    top,
+    bottom: C.ONE,
+    key: isSum(fraction.top) && !isSum(value) ? 'derivative.tidy.split' : 'derivative.tidy.expand',
+  };
+}
+
+export function multiplyOutSums({ top, bottom }) {
+  const expanded = C.mul(...C.factorsOf(top).map((factor) => (isSum(factor) ? expandIfShort(factor) : factor)));
+  return C.equals(expanded, top) ? undefined : { top: expanded, bottom, key: 'derivative.tidy.expand' };
+}
+
+/**
+ * Puts `outside` times the sum of `terms` in the place of `sum`. Canonical addition would collect the terms at once,
+ * so they are also kept as `interim`, to be shown first.
+ */
+export function replaceSum(top, sum, terms, outside = C.ONE) {
+  const others = C.mul(outside, ...C.factorsOf(top).filter((factor) => factor !== sum));
+  return { top: C.mul(others, C.add(...terms)), interim: { others, terms } };
+}
+
+export function commonDenominator({ top, bottom }) {
+  const sum = C.factorsOf(top).find((factor) => isSum(factor) && hasFraction(factor));
+  if (!sum) return undefined;
+  const terms = sum.args.map((term) => (hasFraction(asFraction(term).top) ? together(term) : term));
+  const { bottom: factor } = asFraction(splitCommonFactor(C.add(...terms))[0]);
+  if (C.isOne(factor)) return undefined;
+  return {
+    ...replaceSum(
+      top,
+      sum,
+      terms.map((term) => C.mul(term, factor)),
+    ),
+    bottom: C.mul(bottom, factor),
+    key: C.isOne(bottom) ? 'derivative.tidy.commonDenominator' : 'derivative.tidy.clearFractions',
+    params: { factor },
+  };
+}
+
+function takeOut({ top, bottom }, isWorthIt) {
+  for (const sum of C.factorsOf(top).filter((factor) => isSum(factor) && !hasFraction(factor))) {
+    const [common] = splitCommonFactor(sum);
+    const minusSigns = sum.args.filter(C.looksNegative).length + (C.looksNegative(top) && !C.isOne(common) ? 0.5 : 0);
+    const isMostlyNegative = 2 * minusSigns > sum.args.length;
+    const factor = isMostlyNegative && !C.looksNegative(common) ? C.neg(common) : common;
+    if (!isWorthIt(factor)) continue;
+    const rest = replaceSum(
+      top,
+      sum,
+      sum.args.map((term) => C.div(term, factor)),
+      factor,
+    );
+    return { ...rest, bottom, key: 'derivative.tidy.commonFactor', params: { factor } };
+  }
+  return undefined;
+}
+
+export const commonFactor = (fraction) => takeOut(fraction, (common) => !C.isOne(common));
+
+/** A shared bracket comes out before multiplying out would hide it. */
+export const commonBracket = (fraction) =>
+  takeOut(fraction, (common) => C.factorsOf(common).some((factor) => isSum(C.baseOf(factor))));
+
+export function cancel(fraction) {
+  if (C.isOne(fraction.bottom)) return undefined;
+  const reduced = asFraction(valueOf(fraction));
+  if (C.equals(reduced.bottom, fraction.bottom)) return undefined;
+  return { ...reduced, key: 'derivative.tidy.cancel', params: { factor: C.div(fraction.bottom, reduced.bottom) } };
+}
+
+/** The one letter or function that a sum could be a polynomial in. */
+function unknownOf(a) {
+  if (a.kind === 'sym' || a.kind === 'fn') return a;
+  return a.args.reduce((found, arg) => found ?? unknownOf(arg), undefined);
+}
+
+function splitShared(sum, below) {
+  const base = C.baseOf(below);
+  const unknown = unknownOf(base);
+  const [p, q] = [sum, base].map((part) => unknown && P.fromCanonical(part, unknown));
+  if (!p?.length || !q?.length) return undefined;
+  const divisor = P.gcd(p, q);
+  const isWhole = P.degree(divisor) === P.degree(q);
+  if (P.degree(divisor) < 1 || !(isWhole || C.isInteger(C.exponentOf(below)))) return undefined;
+  const shared = isWhole ? q : P.primitive(divisor);
+  const factor = isWhole ? base : P.toCanonical(shared, unknown);
+  const factored = (polynomial) => C.mul(factor, P.toCanonical(P.divide(polynomial, shared).quotient, unknown));
+  return { factor, above: factored(p), below: C.pow(factored(q), C.exponentOf(below)) };
+}
+
+/** Factorises top and bottom just far enough to show a polynomial that divides both. */
+export function revealSharedFactor({ top, bottom }) {
+  const swap = (product, old, part) => C.mul(...C.factorsOf(product).map((each) => (each === old ? part : each)));
+  for (const sum of C.factorsOf(top).filter(isSum)) {
+    for (const below of C.factorsOf(bottom).filter((factor) => isSum(C.baseOf(factor)))) {
+      const split = splitShared(sum, below);
+      if (!split) continue;
+      const parts = { top: swap(top, sum, split.above), bottom: swap(bottom, below, split.below) };
+      return { ...parts, key: 'derivative.tidy.factorise', params: { factor: split.factor } };
+    }
+  }
+  return undefined;
+}
+
+/** x²/|x| is |x|. */
+export function cancelAbsolute(fraction) {
+  const size = C.factorsOf(fraction.bottom).find((factor) => C.isFn(factor, 'abs'));
+  const isSquare = (factor) => C.equals(C.baseOf(factor), size.args[0]) && C.toNumber(C.exponentOf(factor)) >= 2;
+  if (!size || !C.factorsOf(fraction.top).some(isSquare)) return undefined;
+  const square = C.pow(size, C.TWO);
+  return {
+    top: C.mul(C.div(fraction.top, square), size),
+    bottom: C.div(fraction.bottom, size),
+    key: 'derivative.tidy.identity',
+    params: { from: square, over: size, to: size },
+  };
+}

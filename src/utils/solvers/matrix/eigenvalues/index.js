@@ -1,0 +1,129 @@
+// Eigenvalues as the roots of det(A − λI): exact from linear and quadratic factors, and by QR from the rest.
+import { msg } from '../../../expr/message.js';
+import * as W from '../../../expr/written.js';
+import { companionRoots } from '../../../numeric/companionRoots.js';
+import { MAX_ITERATIONS } from '../../../numeric/qr.js';
+import { roundedEigenvalues } from '../../../numeric/roundedEigenvalues.js';
+import { expandByCofactors } from '../cofactors.js';
+import { frameOf, heatmapOf } from '../frames.js';
+import { begin, numbersOf, roundingWarnings } from '../working.js';
+import { A, IDENTITY, LAMBDA, det, matrixOf, sumOf } from '../writing.js';
+import { factorCharacteristic } from './factoring.js';
+import { polynomialsOver } from './polynomials.js';
+import { decimalRoot, linearRoot, quadraticRoots } from './roots.js';
+
+const SHIFTED = W.sub(A, W.mul(LAMBDA, IDENTITY));
+export const CHARACTERISTIC_EQUATION = W.eq(det(SHIFTED), W.num(0));
+
+const degreeOf = ({ cell }) => cell.value.length - 1;
+const repeated = (roots, power) => roots.flatMap((root) => new Array(power).fill(root));
+const listOf = (roots) => W.list(...roots.map(({ tree }) => W.eq(LAMBDA, tree)));
+const nameOf = (index) => W.subscript(LAMBDA, W.num(index + 1));
+// Rounding must not decide the order of a conjugate pair.
+const inOrder = (a, b) => (Math.abs(a.re - b.re) > 1e-13 * Math.abs(a.re) ? a.re - b.re : a.im - b.im);
+
+/** Notes the roots of every factor, and returns {roots, estimate, converged}. */
+function findRoots(arithmetic, ring, derivation, parts, a) {
+  const outcome = { roots: [], estimate: false, converged: true };
+  function numerically(polynomial, { values, converged }, power) {
+    const roots = values.map(decimalRoot).sort(inOrder);
+    derivation.note('matrix.eigenvalues.numerical', { polynomial }, listOf(roots), { claim: 'allRoots', polynomial });
+    outcome.roots.push(...repeated(roots, power));
+    outcome.estimate = true;
+    outcome.converged &&= converged;
+  }
+
+  const needsMatrix = (part) => degreeOf(part) > (arithmetic.exact ? 2 : 1) && !ring.toFractions(part.cell);
+  if (parts.some(needsMatrix)) {
+    numerically(derivation.line, roundedEigenvalues(numbersOf(arithmetic, a)), 1);
+    return outcome;
+  }
+
+  const equations = W.list(...parts.map(({ cell }) => W.eq(cell.tree, W.num(0))));
+  if (parts.length > 1) derivation.note('matrix.eigenvalues.zeroProduct', {}, equations, { claim: 'definition' });
+  const linears = parts.filter((part) => degreeOf(part) === 1);
+  const plainRoots = linears.map(({ cell }) => linearRoot(arithmetic, cell));
+  if (linears.length) {
+    const polynomial = W.mul(...linears.map(({ cell }) => cell.tree));
+    derivation.note('matrix.eigenvalues.linear', {}, listOf(plainRoots), { claim: 'allRoots', polynomial });
+    linears.forEach(({ power }, i) => outcome.roots.push(...repeated([plainRoots[i]], power)));
+  }
+  for (const { cell, power } of parts.filter((part) => degreeOf(part) > 1)) {
+    if (cell.value.length > 3) numerically(cell.tree, companionRoots(ring.toFractions(cell)), power);
+    else outcome.roots.push(...repeated(quadraticRoots(arithmetic, derivation, cell), power));
+  }
+  return outcome;
+}
+
+/** A − λI at a real eigenvalue, where it is singular. */
+function shiftedFrame(arithmetic, a, root, index) {
+  const rows = a.map((row, i) =>
+    row.map((cell, j) => {
+      if (i !== j) return cell;
+      const { tree } = root.cell
+        ? arithmetic.sub(cell, root.cell)
+        : decimalRoot([arithmetic.toNumber(cell) - root.re, 0]);
+      return { tree, origin: W.eq(W.sub(cell.tree, root.tree), tree) };
+    }),
+  );
+  const title = W.list(W.sub(A, W.mul(nameOf(index), IDENTITY)), W.eq(nameOf(index), root.tree));
+  return frameOf(title, rows, { changed: a.map((_, i) => [i, i]) });
+}
+
+export function solveEigenvalues(arithmetic, a) {
+  const ring = polynomialsOver(arithmetic);
+  const minusOne = arithmetic.neg(arithmetic.one).value;
+  const shifted = a.map((row, i) => row.map(({ value }, j) => ring.cell(i === j ? [value, minusOne] : [value])));
+  const derivation = begin(arithmetic, [a], (matrix) => W.eq(A, matrix));
+  derivation.step('matrix.eigenvalues.shift', {}, matrixOf(shifted, { bars: true }), {
+    claim: 'definition',
+    changed: shifted.map((row, i) => row[i].tree),
+    frame: frameOf(A, a, { changed: a.map((_, i) => [i, i]) }),
+  });
+  const factors = expandByCofactors(ring, derivation, shifted, { keepFactors: true });
+  const parts = factorCharacteristic(arithmetic, ring, derivation, factors);
+  const warnings = roundingWarnings(arithmetic, derivation.steps);
+  const { roots, estimate, converged } = findRoots(arithmetic, ring, derivation, parts, a);
+  roots.sort(inOrder);
+
+  const distinct = roots.flatMap((root, index) => {
+    const isSame = (other) => other.re === root.re && other.im === root.im;
+    return roots.findIndex(isSame) === index ? [{ root, index, count: roots.filter(isSame).length }] : [];
+  });
+  const diagonal = a.map((row, i) => row[i]);
+  const trace = W.eq(
+    W.add(...roots.map((_, i) => nameOf(i))),
+    sumOf(diagonal.map(({ tree }) => tree)),
+    diagonal.reduce(arithmetic.add).tree,
+  );
+  const check = derivation.aside();
+  if (a.length > 1) check.note('matrix.eigenvalues.trace', {}, trace, { claim: 'sameMatrix' });
+  derivation.note(
+    distinct.length < roots.length ? 'matrix.eigenvalues.gatherRepeats' : 'matrix.eigenvalues.gather',
+    {},
+    W.list(...roots.map(({ tree }, i) => W.eq(nameOf(i), tree))),
+    {
+      claim: 'allRoots',
+      polynomial: derivation.line,
+      substeps: check.steps,
+      frame: distinct
+        .filter(({ root }) => root.im === 0)
+        .map(({ root, index }) => shiftedFrame(arithmetic, a, root, index)),
+    },
+  );
+
+  return {
+    method: { text: msg('matrix.eigenvalues.method', { n: a.length }), formula: CHARACTERISTIC_EQUATION },
+    steps: derivation.steps,
+    results: distinct.map(({ root, index, count }) => ({
+      math: W.eq(
+        ...Array.from({ length: count }, (_, i) => nameOf(index + i)),
+        ...[root.tree, root.decimal].filter(Boolean),
+      ),
+    })),
+    values: { eigenvalues: roots.map(({ re, im }) => [re, im]) },
+    estimate,
+    warnings: converged ? warnings : [msg('matrix.eigenvalues.unsettled', { limit: MAX_ITERATIONS }), ...warnings],
+    viz: heatmapOf(frameOf(A, a)),
+  };
+}

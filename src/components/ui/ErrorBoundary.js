@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-/** Shows `fallback` in place of children that failed to draw, so the rest of the screen stays readable. */
+/** Shows `fallback(retry)` in place of children that failed to draw, so the rest of the screen stays readable. */
 export class ErrorBoundary extends Component {
   state = { failed: false };
 
@@ -9,6 +9,6 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    return this.state.failed ? this.props.fallback : this.props.children;
+    return this.state.failed ? this.props.fallback(() => this.setState({ failed: false })) : this.props.children;
   }
 }

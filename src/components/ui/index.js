@@ -11,3 +11,7 @@ export { Stepper } from './Stepper.js';
 export { TextBox } from './TextBox.js';
 export { Touchable } from './Touchable.js';
 export * from './theme.js';
+export { SearchBox } from './SearchBox.js';
+export { Snackbar, ToastProvider, useToast } from './Toast.js';
+export { useReducedMotion } from './useReducedMotion.js';
+export { useScrolling } from './useScrolling.js';

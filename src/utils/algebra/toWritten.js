@@ -5,7 +5,8 @@ import { FUNCTIONS } from '../expr/functions.js';
 import * as W from '../expr/written.js';
 import * as C from './canonical.js';
 
-const FUNCTION_ORDER = Object.keys(FUNCTIONS);
+// sin x cos x, but sec x tan x and csc x cot x.
+const FUNCTION_ORDER = ['sin', 'cos', 'sec', 'csc', 'sinh', 'cosh', 'sech', 'csch', ...Object.keys(FUNCTIONS)];
 const ROOT_NAMES = { '1/2': 'sqrt', '1/3': 'cbrt' };
 
 const isSurd = (a) => a.kind === 'pow' && C.isNum(a.args[0]) && C.isNum(a.args[1]);
@@ -17,7 +18,8 @@ function factorRank(a) {
   const base = C.baseOf(a);
   if (C.equals(a, C.I)) return 100;
   if (isSurd(a)) return 0;
-  if (C.isConstant(a)) return base.kind === 'fn' ? 2.5 : 1;
+  if (C.isConstant(a)) return base.kind === 'fn' ? 9 : 1;
+  if (base.name === 'abs') return 3.5;
   if (!C.isNum(C.exponentOf(a))) return 4;
   if (base.kind === 'fn') return 10 + FUNCTION_ORDER.indexOf(base.name);
   if (base.kind === 'sym') return 2;
@@ -38,7 +40,7 @@ function functionDegree(term) {
 }
 
 /** Highest power first and the constant last, but 3 + √2, 1 + 2i, and 1 − x² sooner than −x² + 1. */
-function orderTerms(sum) {
+export function orderTerms(sum) {
   if (C.isConstant(sum)) {
     const rank = (term) => (C.contains(term, C.I) ? 2 : C.looksNegative(term) && !sum.key.includes('#i') ? 1 : 0);
     return [...sum.args].sort((a, b) => rank(a) - rank(b) || (a.key < b.key ? -1 : 1));

@@ -12,3 +12,8 @@ i18n.init({
   // React and the clipboard both take text as it is.
   interpolation: { escapeValue: false },
 });
+
+/** Takes an entry of LANGUAGES, and resolves once `i18n.getFixedT` can speak it. */
+export async function loadCatalog({ tag, load }) {
+  if (!i18n.hasResourceBundle(tag, 'translation')) i18n.addResourceBundle(tag, 'translation', (await load()).default);
+}

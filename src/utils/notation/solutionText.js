@@ -18,12 +18,15 @@ function stepLines(steps, text, prefix = '') {
   });
 }
 
-export function solutionText({ problem, steps, results, warnings, estimate }, { text }) {
-  const remarks = [...(estimate ? [msg('solution.estimate')] : []), ...warnings];
+/** What is said under the result. */
+export const remarksOn = ({ estimate, warnings }) => [...(estimate ? [msg('solution.estimate')] : []), ...warnings];
+
+export function solutionText(solution, { text }) {
+  const { problem, steps, results } = solution;
   const sections = [
     ['solution.problem', [text(problem)]],
     ['solution.steps', stepLines(steps, text)],
-    ['solution.result', [...results.map((row) => resultLine(row, text)), ...remarks.map(text)]],
+    ['solution.result', [...results.map((row) => resultLine(row, text)), ...remarksOn(solution).map(text)]],
   ];
   return sections
     .filter(([, lines]) => lines.length > 0)

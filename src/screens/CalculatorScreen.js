@@ -1,0 +1,146 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Examples } from '../components/inputs/Examples.js';
+import { ProblemForm } from '../components/inputs/ProblemForm.js';
+import { Solution } from '../components/solution/Solution.js';
+import { AppText, Chips, IconButton, Pane, Screen, useScrolling, useTwoPanes } from '../components/ui/index.js';
+import { useDispatch, useSlice } from '../redux/Store.js';
+import { plotExpressions } from '../redux/graph.js';
+import { findCalculator, findModule } from '../utils/calculators/registry.js';
+import { isBlank } from '../utils/calculators/run.js';
+import { FavoriteStar } from './FavoriteStar.js';
+import { calculatorParams } from './routes.js';
+import { useCalculator } from './useCalculator.js';
+
+function Workspace({ calculator, picker, draft, setDraft, onOffer }) {
+  const { t } = useTranslation();
+  const twoPanes = useTwoPanes();
+  const { revealMode } = useSlice('settings');
+  const [paneProps, keepInView] = useScrolling();
+  const { inputs, reading, solved, outdated, change, submit, solveVariant } = useCalculator(
+    calculator,
+    draft,
+    setDraft,
+  );
+  const isEmpty = calculator.fields.every(({ name, kind }) => kind === 'choice' || isBlank(inputs[name]));
+
+  function onSolve() {
+    Keyboard.dismiss();
+    submit();
+  }
+
+  const solution = solved.solution && (
+    <Solution
+      key={solved.count}
+      solution={solved.solution}
+      showAll={revealMode === 'all' || solved.count === 0}
+      outdated={outdated}
+      keepInView={keepInView}
+      onSolve={solveVariant}
+      onOffer={onOffer}
+    />
+  );
+  return (
+    <>
+      <Pane flex={2} testID="inputs-pane" {...(!twoPanes && paneProps)}>
+        {picker}
+        <ProblemForm calculator={calculator} inputs={inputs} reading={reading} onChange={change} onSolve={onSolve} />
+        {isEmpty && (
+          <Examples calculator={calculator} onPick={(example) => setDraft({ inputs: example, locale: 'en' })} />
+        )}
+        {!twoPanes && solution}
+      </Pane>
+      {twoPanes && (
+        <Pane flex={3} testID="solution-pane" tabIndex={0} {...paneProps}>
+          {solution || <AppText tone="muted">{t('ui.calculator.waiting')}</AppText>}
+        </Pane>
+      )}
+    </>
+  );
+}
+
+/** An expression or a matrix comes along to another calculator that has such a field and nothing typed yet. */
+function carriedOver(from, to, { inputs, locale }) {
+  const shared = to.fields.filter(
+    ({ name, kind }) => ['expression', 'matrix'].includes(kind) && from.fields.some((field) => field.name === name),
+  );
+  return { inputs: Object.fromEntries(shared.map(({ name }) => [name, inputs[name]])), locale };
+}
+
+function Calculator({ first, firstDraft, navigation, onBack }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [calculator, setCalculator] = useState(first);
+  const [drafts, setDrafts] = useState({ [first.key]: firstDraft });
+  const draft = drafts[calculator.key];
+  const module = findModule(calculator.key);
+
+  function pick(key) {
+    const next = findCalculator(key);
+    setDrafts({ [key]: carriedOver(calculator, next, draft), ...drafts });
+    setCalculator(next);
+  }
+
+  const onOffer = useCallback(
+    ({ plot, calculator: key, inputs }) => {
+      if (!plot) return navigation.push('Calculator', calculatorParams(key, inputs));
+      dispatch(plotExpressions(plot));
+      return navigation.popTo('Tabs', { screen: 'Graph' });
+    },
+    [navigation, dispatch],
+  );
+
+  const options = module.calculators.map(({ key, titleKey }) => ({ value: key, label: t(titleKey) }));
+  const actions = (
+    <>
+      <FavoriteStar entry={calculator} />
+      <IconButton
+        icon="options-outline"
+        label={t('ui.settings.title')}
+        onPress={() => navigation.push('PushedSettings')}
+      />
+    </>
+  );
+  return (
+    <Screen title={t(module.titleKey)} onBack={onBack} actions={actions}>
+      <Workspace
+        key={calculator.key}
+        calculator={calculator}
+        picker={<Chips label={t('ui.calculator.type')} options={options} value={calculator.key} onChange={pick} />}
+        draft={draft}
+        setDraft={(next) => setDrafts((all) => ({ ...all, [calculator.key]: next }))}
+        onOffer={onOffer}
+      />
+    </Screen>
+  );
+}
+
+/** The one screen for every calculator. Its params are the module, the sub-type, and either inputs or a session's id. */
+export function CalculatorScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { module, subType, session: sessionId, ...inputs } = route.params;
+  const session = useSlice('sessions').find(({ id }) => id === sessionId);
+  const calculator = findCalculator(`${module}/${subType}`);
+  const onBack = () => navigation.goBack();
+  if (!calculator) {
+    return (
+      <Screen title={t('ui.appName')} onBack={onBack}>
+        <Pane>
+          <AppText>{t('ui.calculator.unknown')}</AppText>
+        </Pane>
+      </Screen>
+    );
+  }
+  const firstDraft = session ? { inputs: session.inputs, locale: session.locale, reopened: true } : { inputs };
+  // A link that arrives while the screen is open starts it afresh.
+  return (
+    <Calculator
+      key={JSON.stringify(route.params)}
+      first={calculator}
+      firstDraft={firstDraft}
+      navigation={navigation}
+      onBack={onBack}
+    />
+  );
+}

@@ -20,8 +20,10 @@ function refinedField(name, options, refine) {
 }
 
 export const lengthField = (name, labelKey, options) =>
-  refinedField(name, { labelKey, symbol: W.sym(name), positive: true, ...options }, (value, _, fail) =>
-    degreePower(value.tree) === 0 ? value : fail('geometry.notALength'),
+  refinedField(
+    name,
+    { labelKey, labelParams: { name }, symbol: W.sym(name), positive: true, ...options },
+    (value, _, fail) => (degreePower(value.tree) === 0 ? value : fail('geometry.notALength')),
   );
 
 /** A ° always means degrees. π without one means radians to most students, so among degrees it is not guessed at. */

@@ -17,6 +17,8 @@ const unit = choiceField('unit', {
   ],
 });
 
+const ANY_THREE = { optional: true, hideOptional: true };
+
 const filledIn = (values) => PARTS.filter((name) => values[name]);
 
 function partsFault(values) {
@@ -51,15 +53,16 @@ export const trigonometryCalculators = [
     key: 'trigonometry/triangle',
     titleKey: 'trigonometry.title.triangle',
     fields: [
-      unit,
-      ...SIDES.map((name) => lengthField(name, 'geometry.field.side', { optional: true })),
+      { ...unit, guideKey: 'trigonometry.input.threeParts' },
+      ...SIDES.map((name) => lengthField(name, 'geometry.field.side', ANY_THREE)),
       ...ANGLES.map((name) =>
         angleField(name, {
-          labelKey: 'trigonometry.field.angle',
+          labelKey: 'trigonometry.field.namedAngle',
+          labelParams: { name },
           guideKey: 'trigonometry.field.interiorGuide',
           symbol: W.sym(name),
           interior: true,
-          optional: true,
+          ...ANY_THREE,
         }),
       ),
     ],

@@ -1,0 +1,82 @@
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import { G, Rect, Text } from 'react-native-svg';
+import { UNITS_PER_EM, typeset } from '../../utils/notation/typeset/index.js';
+import { placeLabels } from '../../utils/plot/placeLabels.js';
+import { MathGlyphs } from '../math/index.js';
+import { mathSize, useTheme, useWording } from '../ui/index.js';
+
+const PADDING = 2;
+const WORD_SIZE = 0.86;
+const LARGEST_SCALE = 1.5;
+const NO_LABELS = [];
+
+/** A browser would otherwise set SVG text in a serif face. */
+export const SYSTEM_FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
+
+/** Text in a picture follows the font scale only so far, or it would leave no room for the picture. */
+export const usePlotFontScale = () => Math.min(useTheme().fontScale, LARGEST_SCALE);
+
+// SVG text cannot be measured on a phone. From U+2E80 on, scripts are a full em wide.
+const wordWidth = (text) => [...text].reduce((sum, character) => sum + (character >= '\u2E80' ? 1 : 0.6), 0);
+
+function measured(content, em, format) {
+  if (typeof content === 'string')
+    return { width: wordWidth(content) * WORD_SIZE * em, height: em, baseline: 0.8 * em };
+  const drawing = typeset(content, { format, inline: true });
+  const scale = em / UNITS_PER_EM;
+  const baseline = drawing.height * scale;
+  return { drawing, width: drawing.width * scale, height: baseline + drawing.depth * scale, baseline };
+}
+
+/**
+ * Places a Plot's `labels`. Each is {x, y, content, color?, side?, gap?}: `content` is a written tree or a string;
+ * `side` is where it would like to be: 'above', 'below', 'left', 'right', 'aboveRight' and so on, 'centre', or a
+ * direction [across, down]; `gap` adds pixels, as beside a Handle. False entries are skipped. Earlier labels choose
+ * first, and one whose point is out of sight, or that finds no free place, is left out.
+ */
+export function usePlacedLabels(labels, frame, avoid) {
+  const { format } = useWording();
+  const em = mathSize.label * usePlotFontScale();
+  return useMemo(() => {
+    if (!labels?.length) return NO_LABELS;
+    const { toX, toY, fromX, width, height } = frame;
+    const sized = labels
+      .filter(Boolean)
+      .map((label) => ({ ...label, x: toX(label.x), y: toY(label.y) }))
+      .filter(({ x, y }) => x >= -1 && x <= width + 1 && y >= -1 && y <= height + 1)
+      .map((label) => {
+        const size = measured(label.content, em, format);
+        return { ...label, ...size, em, width: size.width + 2 * PADDING, height: size.height + 2 * PADDING };
+      });
+    const boxes = placeLabels(
+      sized,
+      frame,
+      avoid?.map((f) => (x) => toY(f(fromX(x)))),
+    );
+    return sized.flatMap((label, i) => (boxes[i] ? [{ ...label, ...boxes[i] }] : []));
+  }, [labels, frame, avoid, em, format]);
+}
+
+export function Labels({ placed }) {
+  const { colors } = useTheme();
+  return placed.map(({ content, drawing, color = colors.ink, left, top, width, height, baseline, em }, i) => (
+    <G key={i} transform={`translate(${left} ${top})`}>
+      <Rect width={width} height={height} rx={4} fill={colors.surface} fillOpacity={0.82} />
+      {drawing ? (
+        <MathGlyphs drawing={drawing} size={em} x={PADDING} y={PADDING + baseline} color={color} />
+      ) : (
+        <Text
+          x={width / 2}
+          y={PADDING + baseline}
+          textAnchor="middle"
+          fontFamily={SYSTEM_FONT}
+          fontSize={WORD_SIZE * em}
+          fill={color}
+        >
+          {content}
+        </Text>
+      )}
+    </G>
+  ));
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { snapTo } from '../../utils/plot/ticks.js';
+import { clamp } from '../../utils/plot/viewport.js';
+import { MathLabel } from '../math/index.js';
+import { AppText, Directed, TOUCH_TARGET, space, useTheme } from '../ui/index.js';
+import { Knob, knobTarget } from './Handle.js';
+import { adjustable } from './adjustable.js';
+import { ScrubArea } from './gestures.js';
+
+const END_ROOM = TOUCH_TARGET / 2;
+
+/**
+ * A track for a `value` from `min` to `max` in multiples of `step`. `label` names it for a screen reader.
+ * `caption` is what is seen: a string above the track (the label by default), or a written tree such as a = 2 beside it.
+ * `valueText` is the spoken value, and is also shown after a string caption. Calls `onChange(value)` and `onRelease()`.
+ */
+export function Slider({ caption, color, testID, ...control }) {
+  const { colors, fontScale } = useTheme();
+  const [width, setWidth] = useState(0);
+  const { label, value, valueText, min, max, step = 1, onChange, onRelease } = control;
+  const length = Math.max(1, width - 2 * END_ROOM);
+  const travelled = length * clamp((value - min) / (max - min) || 0, 0, 1);
+  const isMaths = typeof caption === 'object';
+
+  function slideTo(x) {
+    const wanted = clamp(snapTo(min + ((x - END_ROOM) / length) * (max - min), step), min, max);
+    if (wanted !== value) onChange(wanted);
+  }
+
+  const track = (
+    <ScrubArea
+      testID={testID}
+      onPoint={slideTo}
+      onRelease={onRelease}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.area, isMaths && styles.fill]}
+      {...adjustable(control)}
+    >
+      <View style={[styles.track, { backgroundColor: colors.outline }]} />
+      <View style={[knobTarget, styles.thumb, { transform: [{ translateX: travelled }] }]}>
+        <Knob color={color} />
+      </View>
+    </ScrubArea>
+  );
+
+  return isMaths ? (
+    <Directed style={styles.line}>
+      <View aria-hidden style={{ minWidth: 84 * fontScale }}>
+        <MathLabel tree={caption} />
+      </View>
+      {track}
+    </Directed>
+  ) : (
+    <View>
+      <View aria-hidden style={styles.line}>
+        <AppText variant="label" style={styles.fill}>
+          {caption ?? label}
+        </AppText>
+        <AppText variant="label" tone="ink">
+          {valueText}
+        </AppText>
+      </View>
+      <Directed>{track}</Directed>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  area: { height: TOUCH_TARGET, justifyContent: 'center', borderRadius: END_ROOM, cursor: 'pointer' },
+  track: { height: 3, borderRadius: 2, marginHorizontal: END_ROOM, opacity: 0.7 },
+  thumb: { left: 0, top: 0 },
+});

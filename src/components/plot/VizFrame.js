@@ -1,0 +1,37 @@
+import { memo, useState } from 'react';
+import { Sentence } from '../math/index.js';
+import { Card, Column, space } from '../ui/index.js';
+import { DraggingContext } from './context.js';
+import { useSettled } from './hooks.js';
+
+const SUMMARY_WAIT_MS = 120;
+const SUMMARY_MAX_WAIT_MS = 600;
+
+/** A picture in words: a message or a list of them, where false entries are skipped. */
+export const Summary = memo(function Summary({ summary }) {
+  return (
+    <Column testID="viz-summary" gap={space.xs}>
+      {[summary]
+        .flat()
+        .filter(Boolean)
+        .map((message, i) => (
+          <Sentence key={i} message={message} />
+        ))}
+    </Column>
+  );
+});
+
+/**
+ * The card around a picture: its `testID`, a `title`, the Plot and controls as children, and the `summary`.
+ * The summary comes last, so that its changing length moves no control, and is typeset less often during a drag.
+ */
+export function VizFrame({ testID, title, summary, children }) {
+  const [dragging, setDragging] = useState(false);
+  const settled = useSettled(summary, SUMMARY_WAIT_MS, SUMMARY_MAX_WAIT_MS);
+  return (
+    <Card testID={testID} title={title}>
+      <DraggingContext value={setDragging}>{children}</DraggingContext>
+      <Summary summary={dragging ? settled : summary} />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import debounce from 'lodash.debounce';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { CURVE_DASHES, useTheme } from '../ui/index.js';
+
+/** A function that never changes and always calls the latest `callback`, if there is one. */
+export function useLatest(callback) {
+  const latest = useRef(callback);
+  useLayoutEffect(() => {
+    latest.current = callback;
+  });
+  return useCallback((...values) => latest.current?.(...values), []);
+}
+
+/** `value` once it has rested for `wait` ms, or at least every `maxWait` ms. */
+export function useSettled(value, wait, maxWait) {
+  const [settled, setSettled] = useState(value);
+  const [settle] = useState(() => debounce(setSettled, wait, maxWait && { maxWait }));
+  useEffect(() => {
+    if (value === settled) settle.cancel();
+    else settle(value);
+  }, [settle, value, settled]);
+  useEffect(() => settle.cancel, [settle]);
+  return settled;
+}
+
+const GUIDE_DASH = [4, 4];
+
+/**
+ * The stroke that every layer takes: `series` (0 to 5) picks a curve's colour and dash; `color` and `dashed`
+ * (true or false) override them.
+ */
+export function useStroke({ series = 0, color, dashed, width = 2.5 }) {
+  const { colors } = useTheme();
+  return {
+    fill: 'none',
+    stroke: color ?? colors.curves[series],
+    strokeWidth: width,
+    strokeDasharray: dashed === undefined ? CURVE_DASHES[series] : dashed ? GUIDE_DASH : undefined,
+    strokeLinejoin: 'round',
+  };
+}

@@ -109,9 +109,8 @@ export function expandByCofactors(ring, derivation, start, { keepFactors = false
       return rows[0];
     }
     const { isRow, index, places } = easiestLine(ring, rows);
-    const line = { n: index + 1 };
     if (places.length === 0) {
-      work.step(isRow ? 'matrix.determinant.zeroRow' : 'matrix.determinant.zeroColumn', line, ring.zero.tree);
+      work.step('matrix.determinant.zeroLine', {}, ring.zero.tree);
       return [ring.zero];
     }
     if (isTriangular(ring, rows)) return diagonal(work, rows, keep, frame);
@@ -124,7 +123,7 @@ export function expandByCofactors(ring, derivation, start, { keepFactors = false
     const signs = rows.map((_, k) => ((index + k) % 2 ? '−' : '+')).join(' ');
     const rule = isRow ? 'matrix.determinant.alongRow' : 'matrix.determinant.downColumn';
     const plainRule = places.length === rows.length ? 'matrix.determinant.alongFirstRow' : rule;
-    work.step(plainRule, { ...line, signs }, signedSum(terms, withMinors), { frame: frame({ changed: places }) });
+    work.step(plainRule, { n: index + 1, signs }, signedSum(terms, withMinors), { frame: frame({ changed: places }) });
 
     const staysProduct = keep && terms.length === 1;
     const [rowIds, columnIds] = id.split(' ');

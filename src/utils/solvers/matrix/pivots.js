@@ -38,8 +38,7 @@ export function preparePivot(arithmetic, work, place, { scales = false } = {}) {
   const isGoodEnough = arithmetic.exact && !scales && ratings[0] <= 2;
   const offset = isGoodEnough ? 0 : ratings.indexOf(easiest);
   if (offset > 0) {
-    const reason = ratings[0] === Infinity ? 'matrix.rows.swapZero' : 'matrix.rows.swapEasier';
-    const rule = arithmetic.exact || ratings[0] === Infinity ? reason : 'matrix.rows.swapLargest';
+    const rule = ratings[0] === Infinity ? 'matrix.rows.swapZero' : 'matrix.rows.swapBetter';
     work.swap(rule, { pivot: entries[offset].tree, row: row + offset + 1 }, place, row + offset);
   }
   const route = easiest === 3 && routeToOne(arithmetic, columnOf(work.rows.slice(row), column));

@@ -46,8 +46,7 @@ export function matrixResults(arithmetic, name, rows) {
   const exact = matrixOf(rows);
   if (exact.args.every(isDecimal)) return [{ math: W.eq(name, exact) }];
   const decimals = W.matrix(rows.map((row) => row.map((cell) => decimalOf(arithmetic, cell))));
-  const inDecimals = { label: msg('matrix.decimals'), math: W.eq(name, decimals) };
-  return isRounded(exact) ? [{ math: inDecimals.math }] : [{ math: W.eq(name, exact) }, inDecimals];
+  return (isRounded(exact) ? [decimals] : [exact, decimals]).map((matrix) => ({ math: W.eq(name, matrix) }));
 }
 
 export const numbersOf = (arithmetic, rows) => rows.map((row) => row.map(arithmetic.toNumber));

@@ -1,16 +1,21 @@
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
+import { measure } from '../../expr/measure.js';
 import { collect, rowsOf, some } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { sameValues } from '../compare.js';
 
 const UNKNOWN = 'λ';
+const POINTS = [0.3719, -2.4337, 11.527];
 
 const isTransposed = (tree) => tree.type === 'pow' && tree.args[1].name === 'T';
 const columnOf = (rows, j) => rows.map((row) => row[j]);
-const hasName = (tree) =>
-  isTransposed(tree) ? hasName(tree.args[0]) : tree.type === 'sym' ? tree.name !== UNKNOWN : tree.args.some(hasName);
+
+function hasName(tree) {
+  if (isTransposed(tree)) return hasName(tree.args[0]);
+  return tree.type === 'sym' ? tree.name !== UNKNOWN : tree.type === 'subscript' || tree.args.some(hasName);
+}
 
 function determinant([top, ...below]) {
   if (below.length === 0) return top[0];
@@ -37,14 +42,15 @@ function entriesOf(tree) {
 export const allHold = (verdicts) =>
   verdicts.includes(false) ? false : (verdicts.length > 0 && verdicts.every(Boolean)) || undefined;
 
-/** Exact where it can be, since a determinant's terms may cancel past what doubles can tell. */
+/** Exact where it can be, since a determinant's terms may cancel past what doubles can tell. Decimals agree to their rounding. */
 export function sameEntry(a, b) {
   const gap = W.sub(a, b);
-  if (!some(gap, (node) => node.type === 'rounded' && typeof node.value === 'number')) {
-    const exact = expand(toCanonical(gap));
-    if (C.isNum(exact)) return C.isZero(exact);
+  if (some(gap, (node) => node.type === 'rounded' && typeof node.value === 'number')) {
+    const measures = POINTS.map((x) => measure(gap, UNKNOWN, x));
+    return allHold(measures.map(({ value, error, doubtful }) => (doubtful ? undefined : Math.abs(value) <= error)));
   }
-  return sameValues(a, b, UNKNOWN);
+  const exact = expand(toCanonical(gap));
+  return C.isNum(exact) ? C.isZero(exact) : sameValues(a, b, UNKNOWN);
 }
 
 function sameEntries(first, second) {

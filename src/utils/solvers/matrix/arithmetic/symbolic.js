@@ -5,7 +5,7 @@ import { expand } from '../../../algebra/expand.js';
 import { toWritten } from '../../../algebra/toWritten.js';
 
 const MAX_TERMS = 8;
-// Terms that cancel this closely may hide a zero, as in sin²1 + cos²1 − 1, and would spoil the decimal.
+// Terms that cancel this closely may hide a zero, as in ln 6 − ln 2 − ln 3, and would spoil the decimal.
 const CANCELLED = 1e-6;
 
 const isSquareRoot = (a) => a.kind === 'pow' && C.isNum(a.args[0]) && C.equals(a.args[1], C.HALF);
@@ -18,15 +18,16 @@ function checked(a) {
   return a;
 }
 
-/** sin²θ + cos²θ, which every rotation matrix meets, is 1. */
-function withoutSquaredSines(a) {
-  const swap = (factor) =>
-    factor.kind === 'pow' && C.isFn(factor.args[0], 'sin') && C.equals(factor.args[1], C.TWO)
-      ? C.sub(C.ONE, C.pow(C.fn('cos', factor.args[0].args[0]), C.TWO))
+/** Uses sin²θ + cos²θ = 1, which every rotation matrix meets, where that leaves fewer terms. */
+function withPythagoras(a) {
+  const swapping = (from, to) => (factor) =>
+    C.isFn(C.baseOf(factor), from) && C.equals(C.exponentOf(factor), C.TWO)
+      ? C.sub(C.ONE, C.pow(C.fn(to, C.baseOf(factor).args[0]), C.TWO))
       : factor;
-  if (!a.key.includes('p(sin')) return a;
-  const swapped = expand(C.add(...C.termsOf(a).map((term) => C.mul(...C.factorsOf(term).map(swap)))));
-  return C.termsOf(swapped).length < C.termsOf(a).length ? swapped : a;
+  if (!/sin|cos/.test(a.key)) return a;
+  return [swapping('sin', 'cos'), swapping('cos', 'sin')]
+    .map((swap) => expand(C.add(...C.termsOf(a).map((term) => C.mul(...C.factorsOf(term).map(swap))))))
+    .reduce((best, form) => (C.termsOf(form).length < C.termsOf(best).length ? form : best), a);
 }
 
 const mul = (a, b) => checked(expand(C.mul(a, b)));
@@ -49,7 +50,7 @@ export const symbolic = {
     return div(checked(expand(C.mul(exact, denominator))), checked(expand(denominator)));
   },
   fromFraction: C.num,
-  add: (a, b) => checked(withoutSquaredSines(C.add(a, b))),
+  add: (a, b) => checked(withPythagoras(C.add(a, b))),
   mul,
   neg: C.neg,
   div,

@@ -1,5 +1,6 @@
 // Eigenvalues as the roots of det(A − λI): exact from linear and quadratic factors, and by QR from the rest.
 import { msg } from '../../../expr/message.js';
+import { sameTree } from '../../../expr/traverse.js';
 import * as W from '../../../expr/written.js';
 import { companionRoots } from '../../../numeric/companionRoots.js';
 import { MAX_ITERATIONS } from '../../../numeric/qr.js';
@@ -10,13 +11,16 @@ import { begin, numbersOf, roundingWarnings } from '../working.js';
 import { A, IDENTITY, LAMBDA, det, matrixOf, sumOf } from '../writing.js';
 import { factorCharacteristic } from './factoring.js';
 import { polynomialsOver } from './polynomials.js';
-import { decimalRoot, linearRoot, quadraticRoots } from './roots.js';
+import { quadraticRoots } from './quadratic.js';
+import { decimalRoot, linearRoot } from './roots.js';
 
 const SHIFTED = W.sub(A, W.mul(LAMBDA, IDENTITY));
 export const CHARACTERISTIC_EQUATION = W.eq(det(SHIFTED), W.num(0));
 
 const degreeOf = ({ cell }) => cell.value.length - 1;
 const repeated = (roots, power) => roots.flatMap((root) => new Array(power).fill(root));
+const withoutRepeats = (items) =>
+  items.filter(({ tree }, i) => items.findIndex((other) => sameTree(other.tree, tree)) === i);
 const listOf = (roots) => W.list(...roots.map(({ tree }) => W.eq(LAMBDA, tree)));
 const nameOf = (index) => W.subscript(LAMBDA, W.num(index + 1));
 // Rounding must not decide the order of a conjugate pair.
@@ -39,14 +43,17 @@ function findRoots(arithmetic, ring, derivation, parts, a) {
     return outcome;
   }
 
-  const equations = W.list(...parts.map(({ cell }) => W.eq(cell.tree, W.num(0))));
-  if (parts.length > 1) derivation.note('matrix.eigenvalues.zeroProduct', {}, equations, { claim: 'definition' });
-  const linears = parts.filter((part) => degreeOf(part) === 1);
-  const plainRoots = linears.map(({ cell }) => linearRoot(arithmetic, cell));
+  const equations = withoutRepeats(parts.map(({ cell }) => cell)).map(({ tree }) => W.eq(tree, W.num(0)));
+  if (parts.length > 1 || parts[0].power > 1)
+    derivation.note('matrix.eigenvalues.zeroProduct', {}, W.list(...equations), { claim: 'definition' });
+  const linears = parts
+    .filter((part) => degreeOf(part) === 1)
+    .map(({ cell, power }) => ({ ...linearRoot(arithmetic, cell), factor: cell.tree, power }));
   if (linears.length) {
-    const polynomial = W.mul(...linears.map(({ cell }) => cell.tree));
-    derivation.note('matrix.eigenvalues.linear', {}, listOf(plainRoots), { claim: 'allRoots', polynomial });
-    linears.forEach(({ power }, i) => outcome.roots.push(...repeated([plainRoots[i]], power)));
+    const shown = withoutRepeats(linears);
+    const polynomial = W.mul(...shown.map(({ factor }) => factor));
+    derivation.note('matrix.eigenvalues.linear', {}, listOf(shown), { claim: 'allRoots', polynomial });
+    outcome.roots.push(...linears.flatMap((root) => repeated([root], root.power)));
   }
   for (const { cell, power } of parts.filter((part) => degreeOf(part) > 1)) {
     if (cell.value.length > 3) numerically(cell.tree, companionRoots(ring.toFractions(cell)), power);
@@ -56,7 +63,7 @@ function findRoots(arithmetic, ring, derivation, parts, a) {
 }
 
 /** A − λI at a real eigenvalue, where it is singular. */
-function shiftedFrame(arithmetic, a, root, index) {
+function shiftedFrame(arithmetic, a, root, name) {
   const rows = a.map((row, i) =>
     row.map((cell, j) => {
       if (i !== j) return cell;
@@ -66,7 +73,7 @@ function shiftedFrame(arithmetic, a, root, index) {
       return { tree, origin: W.eq(W.sub(cell.tree, root.tree), tree) };
     }),
   );
-  const title = W.list(W.sub(A, W.mul(nameOf(index), IDENTITY)), W.eq(nameOf(index), root.tree));
+  const title = W.list(W.sub(A, W.mul(name, IDENTITY)), W.eq(name, root.tree));
   return frameOf(title, rows, { changed: a.map((_, i) => [i, i]) });
 }
 
@@ -86,10 +93,10 @@ export function solveEigenvalues(arithmetic, a) {
   const { roots, estimate, converged } = findRoots(arithmetic, ring, derivation, parts, a);
   roots.sort(inOrder);
 
-  const distinct = roots.flatMap((root, index) => {
-    const isSame = (other) => other.re === root.re && other.im === root.im;
-    return roots.findIndex(isSame) === index ? [{ root, index, count: roots.filter(isSame).length }] : [];
-  });
+  const distinct = withoutRepeats(roots).map((root) => ({
+    root,
+    names: roots.flatMap(({ tree }, i) => (sameTree(tree, root.tree) ? [nameOf(i)] : [])),
+  }));
   const diagonal = a.map((row, i) => row[i]);
   const trace = W.eq(
     W.add(...roots.map((_, i) => nameOf(i))),
@@ -98,28 +105,20 @@ export function solveEigenvalues(arithmetic, a) {
   );
   const check = derivation.aside();
   if (a.length > 1) check.note('matrix.eigenvalues.trace', {}, trace, { claim: 'sameMatrix' });
-  derivation.note(
-    distinct.length < roots.length ? 'matrix.eigenvalues.gatherRepeats' : 'matrix.eigenvalues.gather',
-    {},
-    W.list(...roots.map(({ tree }, i) => W.eq(nameOf(i), tree))),
-    {
-      claim: 'allRoots',
-      polynomial: derivation.line,
-      substeps: check.steps,
-      frame: distinct
-        .filter(({ root }) => root.im === 0)
-        .map(({ root, index }) => shiftedFrame(arithmetic, a, root, index)),
-    },
-  );
+  derivation.note('matrix.eigenvalues.gather', {}, W.list(...roots.map(({ tree }, i) => W.eq(nameOf(i), tree))), {
+    claim: 'allRoots',
+    polynomial: derivation.line,
+    substeps: check.steps,
+    frame: distinct
+      .filter(({ root }) => root.im === 0)
+      .map(({ root, names }) => shiftedFrame(arithmetic, a, root, names[0])),
+  });
 
   return {
     method: { text: msg('matrix.eigenvalues.method', { n: a.length }), formula: CHARACTERISTIC_EQUATION },
     steps: derivation.steps,
-    results: distinct.map(({ root, index, count }) => ({
-      math: W.eq(
-        ...Array.from({ length: count }, (_, i) => nameOf(index + i)),
-        ...[root.tree, root.decimal].filter(Boolean),
-      ),
+    results: distinct.map(({ root, names }) => ({
+      math: W.eq(...names, ...[root.tree, root.decimal].filter(Boolean)),
     })),
     values: { eigenvalues: roots.map(({ re, im }) => [re, im]) },
     estimate,

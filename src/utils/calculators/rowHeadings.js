@@ -27,11 +27,10 @@ function isWord(piece, shape) {
   }
 }
 
-/** "Class 10 marks" is a heading. "abc, 1, 2" is data with a mistake in it. */
+/** "Class 10 marks" is a heading. "abc, 1, 2" and "x 1" are data with a mistake in it. */
 function isHeading(line, shape) {
   const pieces = piecesOf(line.slice(0, 400), /[\s,;"()[\]{}]+/);
-  if (pieces.length === 0) return false;
-  if (!isWord(pieces[0], shape)) return false;
+  if (pieces.length === 0 || !isWord(pieces[0], shape) || /^\s*[a-z]\s+[-+]?[\d.]+\s*$/i.test(line)) return false;
   const numbers = pieces.filter((piece) => NUMBER.test(piece)).length;
   const words = pieces.filter((piece) => isWord(piece, shape)).length;
   const numberCells = piecesOf(line, /[\t,;"()[\]{}]/).filter((cell) => NUMBER.test(cell)).length;

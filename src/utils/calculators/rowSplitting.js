@@ -47,6 +47,9 @@ export function splitAtCommas(row) {
   return cells;
 }
 
+/** In 1,2 3,4 each run is a pair. */
+export const splitIntoPairs = (row) => (row.every(({ text }) => text.includes(',')) ? row.map((run) => [run]) : [row]);
+
 /** Semicolons part the cells in 1; 2; 3, but the rows in 1 2; 3 4. */
 export function splitAtSemicolons(row) {
   if (row.every((cell, i) => i === 0 || cell.afterSemicolon)) return [row];

@@ -5,7 +5,7 @@ import { InputError, msg } from '../expr/message.js';
 import { visibleText } from '../expr/tokenize.js';
 import { commaMeaning } from './rowCommas.js';
 import { withoutHeadings } from './rowHeadings.js';
-import { splitAtCommas, splitAtSemicolons, splitRuns } from './rowSplitting.js';
+import { splitAtCommas, splitAtSemicolons, splitIntoPairs, splitRuns } from './rowSplitting.js';
 
 const MAX_LIST_LENGTH = 500000;
 // Unlike a Latin comma, these never stand inside a number.
@@ -35,7 +35,7 @@ function readVisible(text, visible, { locale, shape }) {
 
   let rows = splitRuns(data);
   const commas = commaMeaning(rows, data, { locale, shape });
-  if (commas === 'separator') rows = rows.map(splitAtCommas);
+  if (commas === 'separator') rows = (shape === 'pairs' ? rows.flatMap(splitIntoPairs) : rows).map(splitAtCommas);
   if (commas === 'thousands') for (const row of rows) for (const cell of row) cell.text = cell.text.replace(/,/g, '');
   if (data.includes(';')) rows = rows.flatMap(splitAtSemicolons);
   return {

@@ -1,0 +1,2 @@
+export { findLimit } from './findLimit.js';
+export { limitSolution } from './solution.js';

@@ -1,0 +1,111 @@
+// The techniques in the order a student meets them. The first that reaches an answer wins.
+// A technique takes a goal and gives {outcome, steps, method}, or undefined.
+import { ifDefined, spend } from '../../number/budget.js';
+import * as Q from '../../number/rational.js';
+import * as P from '../../algebra/polynomial.js';
+import { toCanonical } from '../../algebra/toCanonical.js';
+import { sameTree } from '../../expr/traverse.js';
+import { combineFractions } from './combine.js';
+import { conjugate } from './conjugate.js';
+import { decisiveDominantTerm, dominantTerm } from './dominant.js';
+import { factorAndCancel } from './factorCancel.js';
+import { formSteps } from './form.js';
+import { byLaws } from './laws.js';
+import { lHopital } from './lhopital.js';
+import { sharedExponent, takeLogarithm } from './logarithm.js';
+import { oscillation } from './oscillation.js';
+import { SIDES, UNKNOWN, hasValue, infinite } from './outcome.js';
+import { collectTerms, dropBars, joinLogarithms, toSines } from './rewrite.js';
+import { ratesOfGrowth, shortSeries } from './series.js';
+import { differingSides, eachSide } from './sides.js';
+import { squeeze } from './squeeze.js';
+import { standardLimits, standardLimitsFirst } from './standard.js';
+import { tendency } from './tendency.js';
+
+const MAX_DEPTH = 16;
+
+const nearAPoint = (technique) => (goal) => (goal.approach.isInfinite ? undefined : technique(goal));
+const farOut = (technique) => (goal) => (goal.approach.isInfinite ? technique(goal) : undefined);
+
+const ALGEBRA = [
+  byLaws,
+  differingSides,
+  dropBars,
+  factorAndCancel,
+  collectTerms,
+  squeeze,
+  joinLogarithms,
+  sharedExponent,
+  conjugate,
+  decisiveDominantTerm,
+  toSines,
+  standardLimits,
+  nearAPoint(combineFractions),
+  takeLogarithm,
+];
+const WITH_LHOPITAL = [...ALGEBRA, standardLimitsFirst, lHopital, dominantTerm, farOut(combineFractions)];
+// How far a goal may reach. A technique that only pays off if the rest is easy passes on a shorter ladder.
+const LADDERS = {
+  algebra: [...ALGEBRA, farOut(combineFractions)],
+  lhopital: WITH_LHOPITAL,
+  all: [...WITH_LHOPITAL, oscillation, ratesOfGrowth, shortSeries, eachSide],
+};
+
+/** A polynomial at infinity follows its leading term, which needs no working when it is only a part. */
+function polynomialEnd(node, approach) {
+  const polynomial = approach.isInfinite && node.type === 'add' && P.fromCanonical(toCanonical(node), approach.x);
+  if (!polynomial || P.degree(polynomial) < 1) return undefined;
+  const sign = Q.sign(P.leading(polynomial)) * Math.sign(approach.point.approx) ** P.degree(polynomial);
+  return { ...infinite(sign), law: 'leading', node, parts: [] };
+}
+
+function workedPart(node, approach) {
+  const worked = solveLimit(node, { approach, isFirst: true });
+  if (worked && hasValue(worked.outcome)) return { ...worked.outcome, worked, node, parts: [] };
+  return { ...(worked?.outcome.why === 'sides' ? SIDES : UNKNOWN), node, parts: [] };
+}
+
+const lawsFor = (node, approach) => tendency(node, approach, (part) => tendencyOf(part, approach));
+
+function tendencyOf(node, approach) {
+  if (!approach.tendencies.has(node)) {
+    const found = polynomialEnd(node, approach) ?? lawsFor(node, approach);
+    approach.tendencies.set(node, found.kind === 'form' ? workedPart(node, approach) : found);
+  }
+  return approach.tendencies.get(node);
+}
+
+function createGoal(tree, context) {
+  const { approach, reach, uses } = context;
+  const solve = (next, changes) => solveLimit(next, { approach, reach, uses, ...changes });
+  return {
+    ...context,
+    tree,
+    found: lawsFor(tree, approach),
+    lawsFor: (node) => lawsFor(node, approach),
+    tendencyOf: (node) => tendencyOf(node, approach),
+    solve,
+    /** Solves the last line of `d`, and puts its steps first. Without a `method`, the rest names it. */
+    carryOn(d, method, shorterReach = reach, changes = {}) {
+      const rest = solve(d.line.args[0], { reach: reach === 'algebra' ? reach : shorterReach, ...changes });
+      return rest && { outcome: rest.outcome, steps: [...d.steps, ...rest.steps], method: method ?? rest.method };
+    },
+  };
+}
+
+/** `isFirst` marks a limit that the reader has not met yet, and `uses` counts L'Hôpital's rule. */
+export function solveLimit(tree, { approach, reach = 'all', uses = 0, isFirst = false }) {
+  spend(20);
+  if (approach.open.length >= MAX_DEPTH || approach.open.some((other) => sameTree(other, tree))) return undefined;
+  approach.open.push(tree);
+  try {
+    const goal = ifDefined(() => createGoal(tree, { approach, reach, uses, isFirst }));
+    for (const technique of goal ? LADDERS[reach] : []) {
+      const solved = ifDefined(() => technique(goal));
+      if (solved) return isFirst ? { ...solved, steps: [...formSteps(goal), ...solved.steps] } : solved;
+    }
+    return undefined;
+  } finally {
+    approach.open.pop();
+  }
+}

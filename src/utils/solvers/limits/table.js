@@ -1,0 +1,73 @@
+// The table of values beside the point. A value that rounding may have spoilt is never shown.
+import * as Q from '../../number/rational.js';
+import { terminatingDecimal } from '../../number/rounding.js';
+import * as C from '../../algebra/canonical.js';
+import { measure } from '../../expr/measure.js';
+import { msg } from '../../expr/message.js';
+import * as W from '../../expr/written.js';
+
+const DECIMALS = 5;
+// The reciprocals of the distances from the point. The gentler rows serve where doubles overflow or cancel.
+const LADDERS = [
+  [10, 100, 1000, 10000],
+  [10, 20, 50, 100],
+  [2, 5, 10, 20],
+  [1, 2, 4, 5],
+];
+
+function inputAt({ point, isInfinite }, direction, closeness) {
+  if (isInfinite) return W.num(-direction * closeness);
+  const gap = Q.of(direction, closeness);
+  const isDecimal = C.isNum(point.exact) && terminatingDecimal(point.exact.value, 12) !== undefined;
+  return isDecimal ? W.exactDecimal(Q.add(point.exact.value, gap)) : W.add(point.tree, W.exactDecimal(gap));
+}
+
+/** The value, NaN where there is none, or undefined where not all the digits shown could be trusted. */
+function trustedValue(tree, variable, input) {
+  const { value, error, doubtful } = measure(tree, undefined, NaN, { [variable]: input });
+  if (doubtful) return undefined;
+  if (Math.abs(value) <= error && error < 1e-14) return 0;
+  const lastDigit = 10 ** -DECIMALS * (Math.abs(value) < 1e15 ? Math.min(1, Math.abs(value)) : Math.abs(value));
+  return Number.isNaN(value) || error <= lastDigit / 2 || error <= 4e-15 * Math.abs(value) ? value : undefined;
+}
+
+function rowsFor(tree, approach, directions, ladder) {
+  const rows = [];
+  for (const closeness of ladder) {
+    const row = directions.map((direction) => {
+      const input = inputAt(approach, direction, closeness);
+      return { input, value: trustedValue(tree, approach.variable, input) };
+    });
+    if (row.every(({ value }) => value !== undefined)) rows.push(row);
+  }
+  return rows;
+}
+
+function cell(value) {
+  if (Number.isNaN(value)) return msg('limit.table.undefined');
+  const decimals =
+    Math.abs(value) < 1e15 ? Math.min(DECIMALS, Math.max(0, 8 - Math.floor(Math.log10(Math.abs(value))))) : 3;
+  return W.rounded(value, { decimals });
+}
+
+/** {table, nearest}, with the last row's value by direction; undefined if no value can be trusted. */
+export function valueTable(tree, approach) {
+  const directions = approach.isInfinite ? [approach.places[0].direction] : [-1, 1];
+  let rows = [];
+  for (const ladder of LADDERS) {
+    const next = rowsFor(tree, approach, directions, ladder);
+    if (next.length > rows.length) rows = next;
+    if (rows.length === ladder.length) break;
+  }
+  if (rows.length === 0) return undefined;
+  const x = W.sym(approach.variable);
+  const heading = (direction) =>
+    approach.isInfinite ? x : W.relation(x, direction < 0 ? '<' : '>', approach.point.tree);
+  return {
+    table: {
+      head: directions.flatMap((direction) => [heading(direction), W.apply(W.sym('f'), x)]),
+      rows: rows.map((row) => row.flatMap(({ input, value }) => [input, cell(value)])),
+    },
+    nearest: Object.fromEntries(directions.map((direction, i) => [direction, rows[rows.length - 1][i].value])),
+  };
+}

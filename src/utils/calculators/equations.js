@@ -1,9 +1,15 @@
+import { normalizeCharacters } from '../expr/characters.js';
 import * as W from '../expr/written.js';
 import { equationOf, methodApplies, solveByCoefficients } from '../solvers/equations/byCoefficients.js';
 import { METHODS } from '../solvers/equations/methods.js';
-import { choiceField, numberField } from './fields.js';
+import { methodSuits, solveTyped } from '../solvers/equations/typed.js';
+import { choiceField, equationField, numberField } from './fields.js';
 
-const coefficientField = (name, labelKey) => numberField(name, { labelKey, symbol: W.sym(name) });
+const X = W.sym('x');
+
+const coefficientField = (name, term) =>
+  numberField(name, { labelKey: 'equations.field.coefficient', labelParams: { term }, symbol: W.sym(name) });
+const constantField = (name) => numberField(name, { labelKey: 'equations.field.constant', symbol: W.sym(name) });
 
 const methodField = (applies) =>
   choiceField('method', {
@@ -15,11 +21,33 @@ const methodField = (applies) =>
     })),
   });
 
+/** Keeps the two sides as typed, for plotting them. */
+function typedField() {
+  const field = equationField('equation', { labelKey: 'equations.field.equation' });
+  const sidesOf = (text) =>
+    normalizeCharacters(text)
+      .split('=')
+      .map((side) => side.trim());
+  return { ...field, read: (text, context) => ({ ...field.read(text, context), sides: sidesOf(text) }) };
+}
+
 export const equationsCalculators = [
+  {
+    key: 'equations/typed',
+    titleKey: 'equations.title.typed',
+    fields: [typedField(), methodField((method, { equation }) => Boolean(equation) && methodSuits(method, equation))],
+    problem: ({ equation }) => equation.tree,
+    solve: ({ equation, method }) => solveTyped(equation, method),
+    examples: [
+      { equation: '4(x - 2) = x + 7' },
+      { equation: 'x^2 - 4x = 7' },
+      { equation: '2/(x - 1) + 1 = 6/(x + 1)' },
+    ],
+  },
   {
     key: 'equations/linear',
     titleKey: 'equations.title.linear',
-    fields: [coefficientField('a', 'equations.field.linearTerm'), coefficientField('b', 'equations.field.constant')],
+    fields: [coefficientField('a', X), constantField('b')],
     problem: ({ a, b }) => equationOf([b, a]),
     solve: ({ a, b }) => solveByCoefficients([b, a]),
     examples: [
@@ -32,9 +60,9 @@ export const equationsCalculators = [
     key: 'equations/quadratic',
     titleKey: 'equations.title.quadratic',
     fields: [
-      coefficientField('a', 'equations.field.squareTerm'),
-      coefficientField('b', 'equations.field.linearTerm'),
-      coefficientField('c', 'equations.field.constant'),
+      coefficientField('a', W.pow(X, W.num(2))),
+      coefficientField('b', X),
+      constantField('c'),
       // Until all three are in, every method is on offer, so that the picker does not come and go.
       methodField((method, { a, b, c }) => !(a && b && c) || methodApplies(method, [c, b, a])),
     ],

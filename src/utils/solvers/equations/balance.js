@@ -2,7 +2,8 @@
 // Every function adds its steps to `work`, writes with `write`, and returns the new sides.
 import * as W from '../../expr/written.js';
 import * as C from '../../algebra/canonical.js';
-import { isNegated, product, quotient, signOf } from './constants.js';
+import { isNegated, quotient, signOf } from './constants.js';
+import { termsOfLine } from './terms.js';
 import { sumOf } from './writer.js';
 
 export const coefficientAt = (coefficients, degree) => coefficients[degree] ?? C.ZERO;
@@ -16,30 +17,38 @@ export function differenceOf({ left, right }) {
   return difference;
 }
 
+/** Moves the line, a sum of simple terms on each side, to its usual form. */
+export function collectTerms(work, write, sides) {
+  const after = write.equation(sides);
+  const isShorter = termsOfLine(after).length < termsOfLine(work.line).length;
+  if (isShorter) work.step('equations.collect', {}, after);
+  else work.step('equations.tidy', {}, after, { changed: [] });
+}
+
 /** The sentence and its parameters for taking `value` times a power of the unknown from both sides. */
 export function removal(write, value, degree) {
   const adds = isNegated(value);
   const term = write.term(adds ? C.neg(value) : value, degree);
-  return adds
-    ? { rule: 'equations.balance.add', term, change: term }
-    : { rule: 'equations.balance.subtract', term, change: W.neg(term) };
+  const rules = degree === 0 ? ['addNumber', 'subtractNumber'] : ['addUnknown', 'subtractUnknown'];
+  return {
+    rule: `equations.balance.${rules[adds ? 0 : 1]}`,
+    params: { term, x: write.unknown },
+    change: adds ? term : W.neg(term),
+  };
 }
 
-export function removeTerm(work, write, sides, value, degree) {
+function removeTerm(work, write, sides, value, degree) {
   if (C.isZero(value)) return sides;
   const result = mapSides(sides, (side) =>
     Array.from({ length: Math.max(side.length, degree + 1) }, (_, i) =>
       i === degree ? C.sub(coefficientAt(side, i), value) : coefficientAt(side, i),
     ),
   );
-  const { rule, term, change } = removal(write, value, degree);
+  const { rule, params, change } = removal(write, value, degree);
   const after = write.equation(result);
-  const spelledOut = W.eq(...[sides.left, sides.right].map((side) => sumOf([...write.terms(side), change])));
-  const { steps } = work
-    .aside()
-    .step('equations.balance.writeOnBoth', { term: change }, spelledOut)
-    .step('equations.collect', {}, after);
-  work.step(rule, { term, removed: write.term(value, degree) }, after, { substeps: steps });
+  const spelledOut = W.eq(...[sides.left, sides.right].map((side) => sumOf([write.polynomial(side), change])));
+  const { steps } = work.aside().step('equations.spellOut', {}, spelledOut).step('equations.collect', {}, after);
+  work.step(rule, params, after, { substeps: steps });
   return result;
 }
 
@@ -50,7 +59,7 @@ function degreeOf(side) {
 }
 
 /** Puts the side with the higher power on the left. */
-export function faceLeft(work, write, sides) {
+function faceLeft(work, write, sides) {
   if (degreeOf(sides.right) <= Math.max(0, degreeOf(sides.left))) return sides;
   const swapped = { left: sides.right, right: sides.left };
   work.step('equations.balance.swap', { term: write.term(C.ONE, degreeOf(sides.right)) }, write.equation(swapped), {
@@ -59,13 +68,13 @@ export function faceLeft(work, write, sides) {
   return swapped;
 }
 
-export const gatherUnknowns = (work, write, start) => {
+export function gatherUnknowns(work, write, start) {
   const sides = faceLeft(work, write, start);
   return sides.right.reduceRight(
     (current, value, degree) => (degree > 0 ? removeTerm(work, write, current, value, degree) : current),
     sides,
   );
-};
+}
 
 export const moveConstantRight = (work, write, sides) =>
   removeTerm(work, write, sides, coefficientAt(sides.left, 0), 0);
@@ -79,18 +88,12 @@ export function toStandardForm(work, write, start) {
   const after = write.equation({ left: coefficients, right: [] });
   const { steps } = work
     .aside()
-    .step('equations.balance.changeSigns', {}, W.eq(sumOf([...write.terms(sides.left), ...moved]), after.args[1]))
+    .step('equations.spellOut', {}, W.eq(sumOf([...write.terms(sides.left), ...moved]), after.args[1]))
     .step('equations.collect', {}, after);
   work.step('equations.balance.standardForm', { right: write.polynomial(sides.right) }, after, {
     substeps: steps.length > 1 ? steps : undefined,
   });
   return coefficients;
-}
-
-export function multiplySides(work, write, sides, rule, factor) {
-  const result = mapSides(sides, (side) => side.map((value) => product(value, factor)));
-  work.step(rule, { factor: write.number(factor) }, write.equation(result));
-  return result;
 }
 
 export function divideSides(work, write, sides, rule, divisor) {
@@ -100,8 +103,8 @@ export function divideSides(work, write, sides, rule, divisor) {
   const below = write.number(divisor);
   const { steps } = work
     .aside()
-    .step('equations.balance.writeOver', { divisor: below }, W.eq(...work.line.args.map((side) => W.div(side, below))))
-    .step('equations.balance.workOutDivisions', {}, after);
+    .step('equations.spellOut', {}, W.eq(...work.line.args.map((side) => W.div(side, below))))
+    .step('equations.workOut', {}, after);
   const term = write.term(C.ONE, degreeOf(sides.left));
   work.step(rule, { divisor: below, term }, after, { substeps: steps });
   return result;

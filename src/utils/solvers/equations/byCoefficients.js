@@ -6,15 +6,15 @@ import { expand } from '../../algebra/expand.js';
 import { derive } from '../../steps/derivation.js';
 import { decimalOf } from '../../steps/result.js';
 import { differenceOf } from './balance.js';
-import { conclude, explainLinear, ifDecided, unsolved } from './conclude.js';
+import { conclude, ifDecided, unsolved } from './conclude.js';
 import { discriminantOf, product, quotient } from './constants.js';
-import { generalDiscriminant, lettersBeside } from './formula.js';
-import { solveLinear } from './linear.js';
-import { methodNamed } from './methods.js';
-import { isReal, withDecimal, withDoubles } from './roots.js';
+import { lettersBeside } from './formula.js';
+import { noteAlreadySolved } from './linear.js';
+import { methodFor } from './methods.js';
+import { isPlainNumber, realValues, withDecimal, withDoubles } from './roots.js';
 import { ZERO, createWriter, hasDecimals, sumOf } from './writer.js';
 
-const X = W.sym('x');
+const [X, H, K] = ['x', 'h', 'k'].map(W.sym);
 const LETTERS = lettersBeside(X);
 
 const coefficientsOf = (fields) => fields.map(({ exact }) => expand(exact));
@@ -41,31 +41,29 @@ export function methodApplies(method, fields) {
 function noteVertex(work, write, coefficients) {
   const [c, b, a] = coefficients;
   const h = quotient(C.neg(b), product(C.TWO, a));
-  const k = C.add(c, product(C.HALF, b, h));
-  const [across, height] = [h, k].map(write.number);
+  const point = [h, C.add(c, product(C.HALF, b, h))];
+  const exact = point.map(write.number);
+  const decimal = point.map(decimalOf);
+  const isPlain = exact.every(isPlainNumber);
+  // Someone who typed −4.9 has no use for 2147/98.
+  const [across, height] = write.decimals && !isPlain ? decimal : exact;
   const axis = (letters, times) => W.div(W.neg(letters.b), times(W.num(2), letters.a));
-  const atVertex = createWriter(W.group(across), write.decimals).polynomial(coefficients);
   const filledIn = axis({ a: write.number(a), b: write.number(b) }, W.times);
-  work.note(
-    'equations.vertex',
-    { axis: W.eq(X, axis(LETTERS, W.mul)) },
-    W.lines(W.eq(W.sym('h'), filledIn, across), W.eq(W.sym('k'), atVertex, height)),
-  );
-  return { point: [h, k], tree: W.tuple(across, height) };
+  const atVertex = createWriter(H, write.decimals).polynomial(coefficients);
+  const working = W.lines(W.eq(H, filledIn, across), W.eq(K, atVertex, height));
+  work
+    .define(H.name, exact[0])
+    .note('equations.vertex', { axis: W.eq(X, axis(LETTERS, W.mul)), point: W.tuple(H, K) }, working);
+  const shown = W.tuple(across, height);
+  return isPlain || write.decimals ? shown : W.eq(shown, W.tuple(...decimal));
 }
 
-function parabolaRows(write, coefficients, vertex) {
+function parabolaRows(work, write, coefficients) {
   const discriminant = discriminantOf(coefficients);
-  const isPlain = vertex.point.every((value) => write.number(C.abs(value)).type === 'num');
+  const math = withDecimal(LETTERS.D, write.number(discriminant), decimalOf(discriminant));
   return [
-    {
-      label: msg('equations.result.discriminant'),
-      math: withDecimal(generalDiscriminant(LETTERS), write.number(discriminant), decimalOf(discriminant)),
-    },
-    {
-      label: msg('equations.result.vertex'),
-      math: isPlain ? vertex.tree : W.eq(vertex.tree, W.tuple(...vertex.point.map(decimalOf))),
-    },
+    { label: msg('equations.result.discriminant'), math },
+    { label: msg('equations.result.vertex'), math: noteVertex(work, write, coefficients) },
   ];
 }
 
@@ -76,28 +74,27 @@ function solve(fields, methodName) {
   const coefficients = differenceOf({ left: coefficientsOf(fields), right: [] });
   const sides = { left: coefficients, right: [] };
   const isQuadratic = coefficients.length === 3;
-  const zeroRule = fields.length === 3 ? 'equations.notQuadratic' : 'equations.linear.zeroSlope';
-  work.step(zeroRule, { term: write.term(C.ONE, fields.length - 1) }, write.equation(sides));
+  work.step('equations.zeroCoefficient', { term: write.term(C.ONE, fields.length - 1) }, write.equation(sides));
 
-  const method = isQuadratic ? methodNamed(methodName) : { explain: explainLinear, solve: solveLinear };
-  const answer = method.solve(work, write, sides);
-  const roots = withDoubles(answer.roots, coefficients);
-  const solution = conclude(equation, X, { ...answer, roots, repeated: isQuadratic && roots.length === 1 });
-  const vertex = isQuadratic ? noteVertex(work, write, coefficients) : undefined;
+  const method = methodFor(coefficients, methodName);
+  const answer = withDoubles(method.solve(work, write, sides), coefficients);
+  const solution = conclude(equation, X, answer);
+  if (work.steps.length === 0) noteAlreadySolved(work, equation);
+  const more = isQuadratic ? parabolaRows(work, write, coefficients) : [];
   return {
     ...solution,
     method: method.explain(X),
     steps: work.steps,
-    results: [...solution.results, ...(vertex ? parabolaRows(write, coefficients, vertex) : [])],
+    results: [...solution.results, ...more],
     warnings: fields.length === 3 && !isQuadratic ? [msg('equations.result.solvedAsLinear')] : [],
     viz: {
       kind: 'quadratic',
       coefficients: fields.map(({ approx }) => approx).reverse(),
       discriminant: isQuadratic ? C.toNumber(discriminantOf(coefficients)) : undefined,
-      roots: roots.filter(isReal).map(({ approx }) => approx[0]),
+      roots: realValues(answer.roots),
     },
   };
 }
 
 export const solveByCoefficients = (fields, methodName) =>
-  ifDecided(() => solve(fields, methodName), unsolved('equations.undecided'));
+  ifDecided(() => solve(fields, methodName)) ?? unsolved('equations.undecided');

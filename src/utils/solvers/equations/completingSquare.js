@@ -18,15 +18,11 @@ function solve(work, write, start) {
   const completed = squared(write.polynomial(base));
   const [leftTree, rightTree] = [left, right].map((side) => sumOf([...write.terms(side), addedTree]));
 
+  const params = { x: write.unknown, coefficient, half: halfTree, square: W.eq(squared(halfTree), addedTree) };
   work
-    .note(
-      'equations.completing.half',
-      { x: write.unknown, coefficient, half: halfTree },
-      W.eq(squared(halfTree), addedTree),
-    )
-    .step('equations.completing.add', { term: addedTree }, W.eq(leftTree, rightTree))
+    .step('equations.completing.add', params, W.eq(leftTree, rightTree))
     .step('equations.completing.square', { base: completed.args[0] }, W.eq(completed, rightTree))
-    .step('equations.completing.total', {}, W.eq(completed, write.number(total)));
+    .step('equations.collect', {}, W.eq(completed, write.number(total)));
   return takeSquareRoots(work, write, base, total);
 }
 

@@ -23,8 +23,13 @@ export const isNegated = (value) => C.termsOf(value).every(C.looksNegative);
 /** The largest fraction that leaves whole numbers in front of every term of the values. */
 export const contentOf = (values) => values.flatMap(C.termsOf).map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
 
-const hasDenominator = (value) => C.termsOf(value).some((term) => !C.isOne(splitFraction(term)[1]));
-export const isWhole = (value) => !hasDenominator(value);
+/** The same for a polynomial, with the sign of its leading coefficient. */
+export function signedContentOf(coefficients) {
+  const size = contentOf(coefficients);
+  return isNegated(coefficients[coefficients.length - 1]) ? Q.neg(size) : size;
+}
+
+export const isWhole = (value) => C.termsOf(value).every((term) => C.isOne(splitFraction(term)[1]));
 export const hasIrrationalDenominator = (value) => C.termsOf(value).some((term) => !C.isNum(splitFraction(term)[1]));
 
 /** What turns a denominator such as 2√3 or 1 + √2 into a fraction, if anything does. */

@@ -2,8 +2,8 @@ import * as Q from '../../number/rational.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import * as C from '../../algebra/canonical.js';
-import { divideSides, multiplySides, toStandardForm } from './balance.js';
-import { contentOf, discriminantOf, isNegated, product, quotient } from './constants.js';
+import { divideSides, toStandardForm } from './balance.js';
+import { contentOf, discriminantOf, isNegated, product, quotient, signedContentOf } from './constants.js';
 import { solveLinear } from './linear.js';
 import { rootsLine } from './roots.js';
 import { ZERO, squared, sumOf } from './writer.js';
@@ -13,13 +13,15 @@ const commonFactor = (...values) => C.num(contentOf(values));
 
 /** Whole coefficients that share no factor, the first of them positive. */
 function toLowestTerms(work, write, coefficients) {
-  const size = contentOf(coefficients);
-  const content = isNegated(coefficients[2]) ? Q.neg(size) : size;
-  const sides = { left: coefficients, right: [] };
-  if (Q.equals(content, Q.MINUS_ONE))
-    return multiplySides(work, write, sides, 'equations.factoring.positive', C.MINUS_ONE).left;
-  if (Q.isInteger(content)) return divideSides(work, write, sides, 'equations.factoring.divide', C.num(content)).left;
-  return multiplySides(work, write, sides, 'equations.factoring.whole', C.num(Q.inverse(content))).left;
+  const content = signedContentOf(coefficients);
+  if (Q.isInteger(content) && !Q.equals(content, Q.MINUS_ONE)) {
+    return divideSides(work, write, { left: coefficients, right: [] }, 'equations.factoring.divide', C.num(content))
+      .left;
+  }
+  const factor = C.num(Q.inverse(content));
+  const scaled = coefficients.map((value) => product(value, factor));
+  work.step('equations.factoring.whole', { factor: write.number(factor) }, isZero(write.polynomial(scaled)));
+  return scaled;
 }
 
 /** Splits the middle term into two numbers with product ac, and groups in pairs unless a is 1. */
@@ -45,7 +47,7 @@ function byTwoNumbers(work, write, [c, b, a], root) {
     .note('equations.factoring.findSplit', { product: W.eq(W.times(write.number(a), constant), wanted), sum }, found)
     .step('equations.factoring.split', { term: write.term(b, 1) }, isZero(split))
     .step('equations.factoring.group', {}, isZero(grouped))
-    .step('equations.factoring.sharedBracket', { bracket }, factored);
+    .step('equations.factoring.common', { factor: bracket }, factored);
   return [shared, rest];
 }
 
@@ -59,7 +61,7 @@ function factorise(work, write, coefficients) {
   };
   if (C.isZero(c)) {
     const x = [C.ZERO, C.ONE];
-    return show('equations.factoring.common', { x: write.unknown }, [x, [b, a]]);
+    return show('equations.factoring.common', { factor: write.unknown }, [x, [b, a]]);
   }
   const root = C.sqrt(discriminantOf(coefficients));
   if (!C.isZero(b) && !C.isZero(root)) return byTwoNumbers(work, write, coefficients, root);

@@ -16,8 +16,8 @@ export function lettersBeside(unknown) {
   return { a, b, c, D };
 }
 
-export const generalQuadratic = (x, { a, b, c }) => W.eq(W.add(W.mul(a, squared(x)), W.mul(b, x), c), ZERO);
-export const generalDiscriminant = ({ a, b, c }, times = W.mul) => W.sub(squared(b), times(FOUR, a, c));
+const generalQuadratic = (x, { a, b, c }) => W.eq(W.add(W.mul(a, squared(x)), W.mul(b, x), c), ZERO);
+const generalDiscriminant = ({ a, b, c }, times = W.mul) => W.sub(squared(b), times(FOUR, a, c));
 const formulaWith = ({ a, b }, radicand, times) => W.div(W.add(W.neg(b), W.plusMinus(W.sqrt(radicand))), times(TWO, a));
 
 function noteDiscriminant(work, write, coefficients, letters) {
@@ -28,8 +28,8 @@ function noteDiscriminant(work, write, coefficients, letters) {
   const filledIn = generalDiscriminant({ a, b, c }, W.times);
   const value = write.number(discriminant);
   const aside = work.aside();
-  if (!parts.some(C.isZero))
-    aside.note('equations.formula.multiplyFirst', {}, W.eq(filledIn, sumOf(parts.map(write.number)), value));
+  const inParts = sumOf(parts.map(write.number));
+  if (!parts.some(C.isZero)) aside.note('equations.workOut', {}, W.eq(filledIn, inParts));
   work.define(letters.a.name, a).define(letters.b.name, b).define(letters.c.name, c);
   work
     .note(
@@ -59,8 +59,8 @@ function solve(work, write, sides) {
   const filledIn = formulaWith({ a: write.number(a), b: write.number(b) }, radicand, W.times);
   const { steps } = work
     .aside()
-    .step('equations.formula.substitute', letters, W.eq(x, filledIn), { changed: [] })
-    .step('equations.formula.tidy', { top: write.number(form.centre), bottom: write.number(form.divisor) }, after);
+    .step('equations.spellOut', {}, W.eq(x, filledIn), { changed: [] })
+    .step('equations.workOut', {}, after);
   const rule = ['equations.formula.negative', 'equations.formula.zero', 'equations.formula.positive'][sign + 1];
   const test = W.relation(letters.D, '<=>'[sign + 1], ZERO);
   work.step(rule, { test }, after, { substeps: steps, changed: [] });
@@ -70,9 +70,7 @@ function solve(work, write, sides) {
   }
   const root = realRoot(write, quotient(form.centre, form.divisor));
   const fraction = C.isOne(form.divisor) ? root.tree : W.div(write.number(form.centre), write.number(form.divisor));
-  work
-    .step('equations.root.zero', {}, W.eq(x, fraction))
-    .step('equations.formula.divide', { divisor: write.number(form.divisor) }, W.eq(x, root.tree));
+  work.step('equations.root.zero', {}, W.eq(x, fraction)).step('equations.workOut', {}, W.eq(x, root.tree));
   return { roots: [root] };
 }
 

@@ -1,3 +1,4 @@
+import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import * as C from '../../algebra/canonical.js';
 import { coefficientAt, differenceOf, divideSides, gatherUnknowns, moveConstantRight } from './balance.js';
@@ -27,7 +28,7 @@ function divideOut(work, write, sides) {
     const x = write.unknown;
     work
       .step('equations.balance.divide', { divisor, term: x }, W.eq(x, W.div(write.number(constant), divisor)))
-      .step('equations.linear.rationalise', { factor: write.number(partner) }, W.eq(x, root.tree));
+      .step('equations.fraction.extend', { factor: write.number(partner) }, W.eq(x, root.tree));
   }
   return root;
 }
@@ -38,3 +39,20 @@ export function solveLinear(work, write, start) {
   if (differenceOf(sides).length < 2) return withoutUnknown(work, write, sides);
   return { roots: [divideOut(work, write, moveConstantRight(work, write, sides))] };
 }
+
+export const noteAlreadySolved = (work, equation) =>
+  work.note('equations.linear.solved', { x: work.line.args[0] }, work.line, {
+    claim: 'sameSolutions',
+    before: equation,
+  });
+
+export const linear = {
+  explain(x) {
+    const [a, b] = (/^[ab]$/.test(x.name) ? ['m', 'n'] : ['a', 'b']).map(W.sym);
+    return {
+      text: msg('equations.method.linear', { x }),
+      formula: W.relation(W.eq(W.mul(a, x), b), '→', W.eq(x, W.div(b, a))),
+    };
+  },
+  solve: solveLinear,
+};

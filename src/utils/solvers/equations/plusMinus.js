@@ -2,7 +2,7 @@
 import * as Q from '../../number/rational.js';
 import * as W from '../../expr/written.js';
 import * as C from '../../algebra/canonical.js';
-import { contentOf, hasIrrationalDenominator, isNegated, isWhole, product, quotient, signOf } from './constants.js';
+import { contentOf, hasIrrationalDenominator, isWhole, product, quotient, signOf } from './constants.js';
 import { sizeOf, writeRadical } from './radical.js';
 import { realRoot, rootsLine } from './roots.js';
 import { sumOf } from './writer.js';
@@ -44,11 +44,11 @@ function reduce(work, write, start) {
   const show = (rule, params, form) => work.step(rule, params, W.eq(write.unknown, writeForm(write, form)));
   const form = signOf(start.divisor) < 0 ? scaled(start, C.MINUS_ONE) : start;
   show('equations.fraction.changeSigns', {}, form);
+  if (C.isOne(form.divisor)) return form;
   const reduced = lowestTerms(write, form);
   const shrink = quotient(form.divisor, reduced.divisor);
-  if (C.isOne(reduced.divisor)) show('equations.fraction.divideEach', { divisor: write.number(shrink) }, reduced);
-  else if (isWhole(shrink) && !isNegated(shrink))
-    show('equations.fraction.cancel', { factor: write.number(shrink) }, reduced);
+  const isDecimal = C.isOne(reduced.divisor) && write.number(shrink).type === 'num';
+  if (isDecimal || isWhole(shrink)) show('equations.fraction.cancel', { factor: write.number(shrink) }, reduced);
   else show('equations.fraction.extend', { factor: write.number(quotient(C.ONE, shrink)) }, reduced);
   return reduced;
 }
@@ -66,14 +66,14 @@ function splitCases(work, write, form) {
   const tops = [C.add, C.sub].map((combine) => combine(form.centre, sizeOf(form.radical)));
   const roots = tops.map((top) => realRoot(write, quotient(top, form.divisor)));
   const cases = (trees) => W.list(...trees.map((tree) => W.eq(x, tree)));
-  work.step('equations.cases.split', {}, cases(SIGNS.map((sign) => writeForm(write, form, sign))));
+  work.step('equations.twoCases', {}, cases(SIGNS.map((sign) => writeForm(write, form, sign))));
   const aside = work.aside();
   if (!C.isOne(form.divisor)) {
     const fractions = tops.map((top) => W.div(write.number(top), write.number(form.divisor)));
-    aside.step('equations.cases.tops', {}, cases(fractions));
-    aside.step('equations.balance.workOutDivisions', {}, rootsLine(x, roots));
+    aside.step('equations.collect', {}, cases(fractions));
+    aside.step('equations.workOut', {}, rootsLine(x, roots));
   }
-  work.step('equations.cases.workOut', {}, rootsLine(x, roots), {
+  work.step('equations.workOut', {}, rootsLine(x, roots), {
     substeps: aside.steps.length > 1 ? aside.steps : undefined,
   });
   return { roots };

@@ -23,15 +23,15 @@ export function writeRadical(write, radical) {
   return imaginary ? timesI(size) : size;
 }
 
-/** √(p/q) as √(pm)/√(qm), with m chosen to make the denominator a square. Returns the root of that, and pm. */
+/** √(p/q) as √(pm)/√(qm), with m chosen to make the denominator a square. */
 function splitRootOfFraction(show, { value }) {
   const [top, bottom] = [Q.numerator(value), Q.denominator(value)];
   const factor = Q.div(bottom, Q.pow(C.coefficientOf(C.sqrt(C.num(bottom))), 2));
   const [above, below] = [top, bottom].map((part) => C.num(Q.mul(part, factor)));
-  const [aboveTree, belowTree] = [above, below].map((part) => W.num(part.value));
   const root = C.sqrt(below);
-  show('equations.root.squareBelow', { factor: W.num(factor) }, W.sqrt(W.div(aboveTree, belowTree)));
-  show('equations.root.fraction', { below: belowTree }, W.div(W.sqrt(aboveTree), W.num(root.value)));
+  const extended = W.div(W.num(above.value), W.num(below.value));
+  const fraction = Q.isOne(factor) ? extended : W.eq(W.num(value), extended);
+  show('equations.root.fraction', { fraction }, W.div(W.sqrt(extended.args[0]), W.num(root.value)));
   return { outside: C.div(C.ONE, root), inside: above };
 }
 
@@ -57,7 +57,7 @@ export function simplifyRadical(work, write, radicand, lineWith) {
   const { outside, inside } =
     sizeTree.type === 'div' && C.isNum(size) ? splitRootOfFraction(show, size) : { outside: C.ONE, inside: size };
   const root = C.num(C.coefficientOf(C.sqrt(C.num(Q.numerator(contentOf([inside]))))));
-  if (C.isOne(root)) return { outside, inside, imaginary };
+  if (C.isOne(root)) return done('equations.workOut', {}, outside, inside);
   const factor = product(root, root);
   const rest = product(inside, C.div(C.ONE, factor));
   const split = W.eq(write.number(inside), W.times(write.number(factor), write.number(rest)));

@@ -5,20 +5,26 @@ import * as C from '../../algebra/canonical.js';
 import { decimalOf } from '../../steps/result.js';
 
 export const realRoot = (write, value) => ({ re: value, im: C.ZERO, tree: write.number(value) });
-export const isReal = (root) => C.isZero(root.im);
+const isReal = (root) => C.isZero(root.im);
 export const rootsLine = (unknown, roots) => W.list(...roots.map(({ tree }) => W.eq(unknown, tree)));
 
-/** Adds `approx`, [re, im] in doubles. −b ± √D cancels for the smaller root, so that comes from the product c/a. */
-export function withDoubles(roots, [c, , a]) {
-  const plain = roots.map(({ re, im }) => [C.toNumber(re), C.toNumber(im)]);
+export const realValues = (roots) => roots.filter(isReal).map(({ approx }) => approx[0]);
+
+/**
+ * Gives each root of an answer `approx`, its [re, im] in doubles.
+ * −b ± √D cancels for the smaller root, so that one comes from the product of the roots, c/a.
+ */
+export function withDoubles(answer, [c, , a]) {
+  const plain = answer.roots.map(({ re, im }) => [C.toNumber(re), C.toNumber(im)]);
   const larger = Math.abs(plain[1]?.[0]) > Math.abs(plain[0]?.[0]) ? 1 : 0;
-  return roots.map((root, i) => {
+  const roots = answer.roots.map((root, i) => {
     const mayCancel = i !== larger && isReal(root) && !C.isNum(root.re);
     return { ...root, approx: mayCancel ? [C.toNumber(c) / C.toNumber(a) / plain[larger][0], 0] : plain[i] };
   });
+  return { ...answer, roots, repeated: a !== undefined && roots.length === 1 };
 }
 
-const isPlainNumber = (tree) => (tree.type === 'neg' ? isPlainNumber(tree.args[0]) : tree.type === 'num');
+export const isPlainNumber = (tree) => (tree.type === 'neg' ? isPlainNumber(tree.args[0]) : tree.type === 'num');
 
 /** `name = exact`, then the decimal unless the exact form is one already. */
 export const withDecimal = (name, tree, decimal) => W.eq(name, tree, ...(isPlainNumber(tree) ? [] : [decimal]));

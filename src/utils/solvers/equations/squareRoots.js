@@ -1,7 +1,7 @@
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import * as C from '../../algebra/canonical.js';
-import { coefficientAt, divideSides, gatherUnknowns, moveConstantRight, removal } from './balance.js';
+import { coefficientAt, collectTerms, divideSides, gatherUnknowns, moveConstantRight, removal } from './balance.js';
 import { solveLinear } from './linear.js';
 import { finishPlusMinus, writeForm } from './plusMinus.js';
 import { simplifyRadical } from './radical.js';
@@ -20,11 +20,11 @@ export function takeSquareRoots(work, write, base, value) {
 
   const [constant, slope] = base;
   const form = { centre: C.neg(constant), radical, divisor: slope };
-  const { rule, term } = removal(write, constant, 0);
+  const { rule, params } = removal(write, constant, 0);
   const moved = W.eq(write.term(slope, 1), writeForm(write, { ...form, divisor: C.ONE }));
   const x = write.unknown;
   work
-    .step(rule, { term, removed: write.number(constant) }, moved)
+    .step(rule, params, moved)
     .step('equations.balance.divide', { divisor: write.number(slope), term: x }, W.eq(x, writeForm(write, form)));
   return finishPlusMinus(work, write, form);
 }
@@ -32,7 +32,7 @@ export function takeSquareRoots(work, write, base, value) {
 /** `base` is given where the sides are polynomials in a bracket and not in the unknown itself. */
 function solve(work, write, start, base = [C.ZERO, C.ONE]) {
   const inBase = createWriter(write.polynomial(base), write.decimals);
-  work.step('equations.collect', {}, inBase.equation(start));
+  collectTerms(work, inBase, start);
   const sides = moveConstantRight(work, inBase, gatherUnknowns(work, inBase, start));
   const { right } = divideSides(work, inBase, sides, 'equations.balance.divide', sides.left[2]);
   return takeSquareRoots(work, write, base, coefficientAt(right, 0));

@@ -1,24 +1,31 @@
 // Writes coefficients and polynomials in the student's own style: their letter, and decimals if they typed decimals.
 import * as Q from '../../number/rational.js';
-import { some } from '../../expr/traverse.js';
+import { sameTree, some } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import * as C from '../../algebra/canonical.js';
+import { splitCommonFactor, splitFraction } from '../../algebra/fractions.js';
 import { toWritten } from '../../algebra/toWritten.js';
-import { contentOf, isNegated, product } from './constants.js';
+import { isNegated, product } from './constants.js';
 
 export const ZERO = W.num(0);
 export const squared = (tree) => W.pow(tree, W.num(2));
 export const sumOf = (terms) =>
   terms.length ? W.add(...terms.flatMap((term) => (term.type === 'add' ? term.args : [term]))) : ZERO;
-export const hasDecimals = (tree) => some(tree, (node) => node.type === 'num' && !Q.isInteger(node.value));
+const TEN = W.num(10);
+const isDecimal = ({ type, args, value }) =>
+  type === 'num' ? !Q.isInteger(value) : type === 'pow' && args[1].type === 'neg' && sameTree(args[0], TEN);
+/** 2e-3 counts too. */
+export const hasDecimals = (tree) => some(tree, isDecimal);
 
 /** `unknown` is a letter, or a bracket that is treated as one. Coefficients are listed constant first. */
 export function createWriter(unknown, decimals) {
   function number(value) {
     if (C.isNum(value)) return decimals ? W.exactDecimal(value.value) : W.num(value.value);
-    const below = Q.denominator(contentOf([value]));
-    if (value.kind !== 'add' || Q.isOne(below)) return toWritten(value);
-    return W.div(toWritten(product(value, C.num(below))), W.num(below));
+    if (value.kind !== 'add') return toWritten(value);
+    const [, below] = splitFraction(splitCommonFactor(value)[0]);
+    if (C.isOne(below)) return toWritten(value);
+    const above = C.add(...value.args.map((term) => product(term, below)));
+    return W.div(toWritten(above), toWritten(below));
   }
 
   /** `value` times written factors, with no 1 in front and the sign outside. */

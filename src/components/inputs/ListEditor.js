@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { msg } from '../../utils/expr/message.js';
 import { AppText, Column, space, useTheme, useWording } from '../ui/index.js';
 import { MathInput } from './MathInput.js';
-import { NUMBER_KEYS } from './MathKeys.js';
 
 const HEIGHT = 112;
 
@@ -18,7 +17,7 @@ export function ListEditor({ field, label, text, value, error, onChange }) {
         label={label}
         value={text}
         invalid={Boolean(error)}
-        keys={NUMBER_KEYS}
+
         onChangeText={onChange}
         style={[styles.box, { height: HEIGHT * fontScale }]}
       />

@@ -29,7 +29,8 @@ function pairCells({ rows, labelled, passedOver }, locale) {
     throw at(msg('statistics.input.unequalRows', { x: xs.length, y: ys.length }), spare);
   }
   const index = rows.findIndex((row) => row.length !== 2);
-  if (index < 0) return flatten(rows);
+  const isSwapped = passedOver.some((heading) => /^\W*y\W+x\W*$/i.test(heading));
+  if (index < 0) return flatten(isSwapped ? rows.map(([y, x]) => [x, y]) : rows);
   // A word is the likelier mistake, so it is reported first.
   readColumns(flatten(rows.slice(0, index + 1)), 1, locale);
   const row = rows[index];

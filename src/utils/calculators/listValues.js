@@ -14,8 +14,8 @@ const MAX_DIGITS = 30;
 const MAX_EXPONENT = 60;
 const PARSING_COST = 2000;
 
-const PLAIN = /^-?\d+(?:\.\d+)?$/;
-const PLAIN_WITH_COMMA = /^-?(?:\d+(?:,\d+)?|(?:0|\d{4,})\.\d+|\d+\.(?:\d\d?|\d{4,}))$/;
+const [MINUS, POINT, ZERO, NINE] = [...'-.09'].map((character) => character.charCodeAt(0));
+const LONG_DECIMAL = /^-?\d+\.\d{4,}$/;
 const NUMERAL = /^([-+]?)(\d+(?:[.,'٫]\d+)*|[.٫]\d+)(?:e([-+]?\d+))?(%?)$/i;
 const FRACTION = /^(-?\d{1,15})\/([1-9]\d{0,14})$/;
 // Dates, times and class intervals would otherwise be worked out as arithmetic.
@@ -23,6 +23,26 @@ const NOT_A_VALUE = /^-?[\d.,]+[-:][\d.,]|:|\/.*\/|\)\(/;
 
 const powersOfTen = [];
 const tenTo = (power) => (powersOfTen[power] ??= (power <= SAFE_DIGITS ? Number : BigInt)(`1${'0'.repeat(power)}`));
+
+/**
+ * A numeral such as -12.50 as a fraction not in lowest terms, or undefined for anything else. `mark` is the code of
+ * the locale's decimal mark. A point also counts, unless it could be that locale's thousands mark.
+ */
+function plainFraction(text, mark) {
+  const { length } = text;
+  const start = text.charCodeAt(0) === MINUS ? 1 : 0;
+  if (length === start || length > SAFE_DIGITS + 1) return undefined;
+  let n = 0;
+  let places = 0;
+  for (let i = start; i < length; i++) {
+    const code = text.charCodeAt(i);
+    if (code >= ZERO && code <= NINE) n = n * 10 + (code - ZERO);
+    else if (places === 0 && i < length - 1 && (code === mark || (code === POINT && length - i !== 4)))
+      places = length - i - 1;
+    else return undefined;
+  }
+  return n < 1e15 ? { n: start ? 0 - n : n, d: tenTo(places) } : undefined;
+}
 
 /** Signed digits with an optional point, times 10^exponent, as a fraction not in lowest terms. */
 function decimalFraction(text, exponent) {
@@ -42,6 +62,7 @@ function parsedValue({ text, position, length }, place, locale) {
   spend(PARSING_COST);
   const notANumber = () =>
     new InputError(msg('statistics.input.notANumber', { text: text.slice(0, 30), place }), position, length);
+  if (/^\([\d.]+\)$/.test(text)) throw new InputError(msg('statistics.input.bracketed', { text }), position, length);
   if (NOT_A_VALUE.test(text)) throw notANumber();
   try {
     return readConstant(text, { locale, percent: true });
@@ -57,19 +78,17 @@ function parsedValue({ text, position, length }, place, locale) {
  * 'whole', 'decimal', 'fraction', or 'approximate' where some, such as √2, had to be taken as decimals.
  */
 export function readColumns(cells, count, locale) {
-  const hasDecimalComma = numberMarks(locale).decimal === ',';
-  const plain = hasDecimalComma ? PLAIN_WITH_COMMA : PLAIN;
+  const mark = numberMarks(locale).decimal.charCodeAt(0);
   const parsed = new Map();
   let notation;
 
   function fractionAt(index) {
     const { text, position } = cells[index];
-    if (text.length <= MAX_DIGITS && plain.test(text))
-      return decimalFraction(hasDecimalComma ? text.replace(',', '.') : text, 0);
+    if (text.length <= MAX_DIGITS && LONG_DECIMAL.test(text)) return decimalFraction(text, 0);
 
     const [, sign, numeral, exponent = 0, percent] = NUMERAL.exec(text) ?? [];
     if (numeral?.length <= MAX_DIGITS && Math.abs(exponent) <= MAX_EXPONENT) {
-      const digits = plain.test(numeral)
+      const digits = plainFraction(numeral, mark)
         ? numeral.replace(',', '.')
         : readNumeral(numeral, position + sign.length, { locale });
       return decimalFraction((sign === '-' ? sign : '') + digits, exponent - (percent ? 2 : 0));
@@ -86,7 +105,7 @@ export function readColumns(cells, count, locale) {
   }
 
   const series = Array.from({ length: count }, () => []);
-  for (let i = 0; i < cells.length; i++) series[i % count].push(fractionAt(i));
+  for (let i = 0; i < cells.length; i++) series[i % count].push(plainFraction(cells[i].text, mark) ?? fractionAt(i));
   const exact = series.map(columnOf);
   if (exact.includes(undefined)) notation = 'approximate';
   const columns = exact.map(

@@ -41,7 +41,7 @@ export function commaMeaning(rows, text, { locale, shape }) {
   const isThousands = (run) => AS_THOUSANDS.test(run.text);
   const canBeDecimal = joined.every(isDecimal);
   const canBeThousands = joined.every(isThousands);
-  const inseparable = joined.find((run) => NOT_SEPARATE.test(run.text));
+  const inseparable = NOT_SEPARATE.test(text) ? joined.find((run) => NOT_SEPARATE.test(run.text)) : undefined;
   const hasOtherSeparator = /[\t;"]/.test(text);
 
   if (!inseparable && mustSeparate(rows, joined, text, shape)) return 'separator';

@@ -8,6 +8,9 @@ const NUMBER = /^[-+]?[\d.٫]+$/;
 const LABEL = /^[ \t]*[A-Za-z\u00c0-\u1fff\u3040-\ud7ff][^\r\n:=,;]{0,40}[:=](?=[ \t]*(?:[([{]|\S+?[ \t,;]+\S))/gm;
 const AXIS_LABEL = /^[ \t]*[xy](?=[ \t,;]+[-+]?[\d.])/gim;
 
+// What spreadsheets put for a missing value. As the first value it must not pass for a heading.
+const MISSING = /^\s*"?(?:nan|n\/?a|null|#[a-z/0]+[!?]?)"?\s*$/i;
+
 const piecesOf = (line, separators) =>
   line
     .split(separators)
@@ -44,7 +47,9 @@ function headingsOf(text, shape) {
     const [line] = match;
     if (/^[\s,;"]*$/.test(line)) continue;
     const holdsData = /[:=]\s*[-+]?[\d.]+[\s,;]+[-+]?[\d.]+(?:[\s,;]|$)/.test(line);
-    if (holdsData || !isHeading(line, shape)) return headings;
+    const isSpoiltValue =
+      MISSING.test(line) || (headings.length > 0 && /^\s*\S+ [-+]?[\d.,]+\s*$/.test(line) && !/[:=]/.test(line));
+    if (holdsData || isSpoiltValue || !isHeading(line, shape)) return headings;
     headings.push({ position: match.index, length: line.length });
   }
   // With no data below them these are not headings, and their first word is the mistake to report.

@@ -37,10 +37,9 @@ export function toDoubles(column) {
 
 export function sorted(column) {
   spend(column.wholes.length);
-  return {
-    ...column,
-    wholes: [...column.wholes].sort(isSmall(column) ? (a, b) => a - b : (a, b) => (a < b ? -1 : a > b ? 1 : 0)),
-  };
+  const { wholes } = column;
+  if (isSmall(column)) return { ...column, wholes: Array.from(new Float64Array(wholes).sort()) };
+  return { ...column, wholes: [...wholes].sort((a, b) => (a < b ? -1 : a > b ? 1 : 0)) };
 }
 
 /** Σab over two lists of whole numbers, in doubles until a product or the running total would lose a digit. */

@@ -26,6 +26,9 @@ export function createApproach(variable, point, side) {
     isInfinite,
     places,
     limit,
+    spareLetter: W.sym(variable === 'u' ? 'v' : 'u'),
+    /** x < a or x > a. */
+    sideTree: (direction) => W.relation(W.sym(variable), direction < 0 ? '<' : '>', point.tree),
     // The goals in progress and the tendencies found so far.
     open: [],
     tendencies: new Map(),

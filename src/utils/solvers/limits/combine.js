@@ -28,26 +28,28 @@ function overOneDenominator(sum, x) {
   const bottoms = fractions.map(([, bottom]) => factor(bottom, x));
   const denominator = commonDenominator(bottoms);
   const tops = fractions.map(([top], i) => C.mul(top, C.div(denominator, bottoms[i])));
-  return { tops, denominator: toWritten(denominator) };
+  return { sum, tops, denominator: toWritten(denominator) };
 }
 
 export function combineFractions(goal) {
   const { tree, approach, found } = goal;
   if (!isProductForm(found) && found.form !== '∞−∞') return undefined;
-  for (const { base } of factorsOf(tree)) {
-    const isOpen = base.type === 'add' && (base === tree || !isNonZero(goal.tendencyOf(base)));
-    const joined = isOpen && overOneDenominator(base, approach.x);
-    if (!joined) continue;
-    const { tops, denominator } = joined;
-    const lineWith = (top) => replace(tree, base, W.div(top, denominator));
-    const d = approach.derive(tree);
+  const sums = factorsOf(tree)
+    .filter(({ base }) => base.type === 'add' && (base === tree || !isNonZero(goal.tendencyOf(base))))
+    .map(({ base }) => overOneDenominator(base, approach.x))
+    .filter(Boolean);
+  if (sums.length === 0) return undefined;
+
+  const d = approach.derive(tree);
+  let line = tree;
+  for (const { sum, tops, denominator } of sums) {
     const top = W.add(...tops.map(toWritten));
-    d.step('limit.combine', { denominator }, approach.limit(lineWith(top)));
     const collected = toWritten(expand(C.add(...tops)));
-    if (countNodes(collected) < countNodes(top)) d.step('limit.expand', {}, approach.limit(lineWith(collected)));
-    const flat = productOf(factorsOf(d.line.args[0]));
-    if (base !== tree) d.step('limit.oneFraction', {}, approach.limit(flat));
-    return goal.carryOn(d, 'combine');
+    line = replace(line, sum, W.div(top, denominator));
+    d.step('limit.combine', { denominator }, approach.limit(line));
+    if (countNodes(collected) < countNodes(top)) line = replace(line, top, collected);
+    d.step('limit.expand', {}, approach.limit(line));
   }
-  return undefined;
+  if (tree.type !== 'add') d.step('limit.oneFraction', {}, approach.limit(productOf(factorsOf(line))));
+  return goal.carryOn(d, 'combine');
 }

@@ -45,7 +45,7 @@ function rootConjugate(terms) {
   const cubic = () => [C.pow(first, C.TWO), C.mul(first, second), C.pow(second, C.TWO)].map(toWritten);
   const partner = index === 2 ? W.add(...termsOf(a), ...termsOf(b)) : W.add(...cubic().flatMap(termsOf));
   const stages = [
-    W.sub(toWritten(firstPower), toWritten(secondPower)),
+    W.sub(...[a, b].map((part) => raised(part, index))),
     toWritten(expand(C.sub(firstPower, secondPower))),
   ];
   return { a, b, partner, stages, identity: IDENTITIES[index] };

@@ -7,7 +7,7 @@ import * as W from '../../expr/written.js';
 import { avoidsZero, isBounded } from './bounds.js';
 import { isProductForm } from './form.js';
 import { hasValue, isNonZero } from './outcome.js';
-import { canonicalFactor, factorsOf, productOf, termsOf } from './product.js';
+import { above, below, cancel, canonicalFactor, factorsOf, inverted, productOf, termsOf } from './product.js';
 
 function outgrows(a, b, approach) {
   const ratio = C.div(a, b);
@@ -53,26 +53,20 @@ function createSplitter(goal) {
     return exponent && C.isNum(exponent) ? ofRoot(base, exponent) : undefined;
   }
 
-  /** `shown` is the same product with each split made but nothing merged. */
+  /** `taken` are the scales that came out of sums, and `loose` the factors that were left as they are. */
   function ofProduct(factors) {
-    const [sizes, rest, shown] = [[], [], []];
+    const [taken, loose, rest] = [[], [], []];
     for (const factor of factors) {
       const { base, power } = factor;
       const goes = mentions(base, approach.variable) && goal.tendencyOf(base);
       const stays = goes && (isNonZero(goes) || isBounded(goes));
       const split = goes && !stays && ofBase(base);
-      if (split) {
-        sizes.push(C.pow(split.scale, C.num(power)));
-        rest.push({ base: split.bracket, power });
-        shown.push(...factorsOf(toWritten(split.scale), power), { base: split.bracket, power });
-      } else {
-        if (stays) rest.push(factor);
-        else sizes.push(canonicalFactor(factor));
-        shown.push(factor);
-      }
+      if (split) taken.push({ scale: split.scale, power });
+      (split || stays ? rest : loose).push(split ? { base: split.bracket, power } : factor);
     }
+    const sizes = [...taken.map(({ scale, power }) => C.pow(scale, C.num(power))), ...loose.map(canonicalFactor)];
     const [number, scale] = C.splitConstant(C.mul(...sizes), approach.x);
-    return { number, scale, rest, shown };
+    return { number, scale, rest, taken, loose };
   }
   return { ofProduct, negativeRoots };
 }
@@ -82,26 +76,26 @@ const joined = (size, rest) => productOf([...factorsOf(toWritten(size)), ...rest
 function takeOut(goal, mustDecide) {
   const { tree, approach, found } = goal;
   if (!isProductForm(found) && found.form !== '∞−∞' && found.kind !== 'unknown') return undefined;
-  const factors = factorsOf(tree);
   const { ofProduct, negativeRoots } = createSplitter(goal);
-  const { number, scale, rest, shown } = ofProduct(factors);
-  if (shown.length === factors.length) return undefined;
+  const { number, scale, rest, taken, loose } = ofProduct(factorsOf(tree));
+  const cancelsInside = ({ base }) => base.type === 'add' && mentions(base, approach.variable);
+  if (taken.length === 0 || loose.some(cancelsInside)) return undefined;
   if (mustDecide && !hasValue(goal.lawsFor(toWritten(scale)))) return undefined;
 
   const d = approach.derive(tree);
   if (negativeRoots.length)
     d.note('limit.negativeRoot', { variable: W.sym(approach.variable), identity: negativeRoots[0] });
-  const taken = shown.filter((factor) => !factors.includes(factor) && !rest.some(({ base }) => base === factor.base));
-  const sizes = taken
-    .filter(({ base }) => mentions(base, approach.variable))
-    .map(({ base, power }) => productOf([{ base, power: Math.abs(power) }]));
-  const distinct = [...new Map(sizes.map((size) => [toCanonical(size).key, size])).values()];
-  d.step('limit.dominant', { terms: W.list(...distinct) }, approach.limit(productOf(shown)));
-  const size = C.mul(number, scale);
-  const variableSizes = shown.filter(
-    ({ base }) => mentions(base, approach.variable) && !rest.some((kept) => kept.base === base),
+  const terms = [...new Map(taken.map((each) => [each.scale.key, toWritten(each.scale)])).values()];
+  const outside = [...loose, ...taken.flatMap((each) => factorsOf(toWritten(each.scale), each.power))];
+  const [top, bottom] = [above(outside), below(outside)].map((row) => cancel(row).factors);
+  d.step(
+    'limit.dominant',
+    { terms: W.list(...terms) },
+    approach.limit(productOf([...top, ...inverted(bottom), ...rest])),
   );
-  if (variableSizes.length > C.factorsOf(scale).length || C.isOne(scale))
+  const size = C.mul(number, scale);
+  const count = [...top, ...bottom].filter(({ base }) => mentions(base, approach.variable)).length;
+  if (C.isOne(scale) || count > C.factorsOf(scale).length)
     d.step('limit.cancelDominant', { result: toWritten(size) }, approach.limit(joined(size, rest)));
   return goal.carryOn(d, 'dominant');
 }

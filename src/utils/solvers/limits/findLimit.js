@@ -45,7 +45,13 @@ export function findLimit(tree, variable, point, side = 'both') {
     d.note('limit.domain.none', { point: point.tree });
     return { kind: 'none', why: 'noValues', steps: d.steps, method: 'domain', side };
   }
-  if (approach !== asked) d.note(`limit.domain.${approach.side}`, { point: point.tree }, approach.limit(tree), HEADING);
+  if (approach !== asked)
+    d.note(
+      'limit.domain.oneSide',
+      { side: approach.sideTree(approach.places[0].direction) },
+      approach.limit(tree),
+      HEADING,
+    );
   const solved = withinBudget(BUDGET, () => solveLimit(plain(tree), { approach, isFirst: true }));
   const inDomain = approach === asked ? values : values.filter((value) => value !== NO_VALUES);
   if (!solved || !isConfirmed(solved.outcome, inDomain)) return undefined;

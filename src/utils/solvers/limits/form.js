@@ -1,7 +1,7 @@
 import * as W from '../../expr/written.js';
 import { ABOUT_LIMITS } from './approach.js';
-import { isBounded } from './bounds.js';
-import { notePart } from './laws.js';
+
+import { isContinuous, notePart } from './laws.js';
 import { hasValue, isInfinite, isZero } from './outcome.js';
 import { above, below, factorsOf, productOf } from './product.js';
 
@@ -20,7 +20,9 @@ export const isQuotientForm = ({ form }) => form === '0/0' || form === '∞/∞'
 export const isProductForm = (found) => isQuotientForm(found) || found.form === '0·∞';
 
 function piecesOf({ tree, found, tendencyOf }) {
-  if (!isProductForm(found)) return found.parts.filter((part) => found.form !== '∞−∞' || isInfinite(part));
+  if (found.form === '∞−∞')
+    return found.parts.filter(isInfinite).map((term) => (term.node.type === 'neg' ? term.parts[0] : term));
+  if (!isProductForm(found)) return found.parts;
   const factors = factorsOf(tree);
   const rows = isQuotientForm(found) ? [above(factors), below(factors)] : factors.map((factor) => [factor]);
   return rows.map((row) => tendencyOf(productOf(row))).filter((piece) => isZero(piece) || isInfinite(piece));
@@ -33,7 +35,8 @@ export function formSteps(goal) {
   const pieces = FORMS[found.form] ? piecesOf(goal).filter((piece) => hasValue(piece) || isInfinite(piece)) : [];
   if (pieces.length === 0) return [];
   const reasons = d.aside();
-  for (const piece of pieces) if (!isBounded(piece)) notePart(reasons, piece, goal);
+  const isPlainPole = ({ law, parts }) => law === 'overZero' && parts.every(isContinuous);
+  for (const piece of pieces) if (!isPlainPole(piece)) notePart(reasons, piece, goal);
   const line = W.lines(...pieces.map((piece) => approach.equation(piece.node, piece)));
   return d.note('limit.form', { form: FORMS[found.form] }, line, { ...ABOUT_LIMITS, substeps: reasons.steps }).steps;
 }

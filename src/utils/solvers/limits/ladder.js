@@ -1,6 +1,6 @@
-// The techniques in the order a student meets them. The first that reaches an answer wins.
+// The techniques in the order a student meets them. The first that reaches an answer wins, unless it is long.
 // A technique takes a goal and gives {outcome, steps, method}, or undefined.
-import { ifDefined, spend } from '../../number/budget.js';
+import { ifDefined, spend, withinBudget } from '../../number/budget.js';
 import * as Q from '../../number/rational.js';
 import * as P from '../../algebra/polynomial.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
@@ -10,30 +10,39 @@ import { conjugate } from './conjugate.js';
 import { decisiveDominantTerm, dominantTerm } from './dominant.js';
 import { factorAndCancel } from './factorCancel.js';
 import { formSteps } from './form.js';
+import {
+  differenceToProduct,
+  joinLogarithms,
+  pythagoras,
+  sharedExponent,
+  splitLogarithm,
+  toSines,
+} from './identities.js';
 import { byLaws } from './laws.js';
 import { lHopital } from './lhopital.js';
-import { sharedExponent, takeLogarithm } from './logarithm.js';
+import { takeLogarithm } from './logarithm.js';
 import { oscillation } from './oscillation.js';
 import { SIDES, UNKNOWN, hasValue, infinite } from './outcome.js';
-import { collectTerms, dropBars, joinLogarithms, toSines } from './rewrite.js';
+import { collectTerms, dropBars } from './rewrite.js';
 import { ratesOfGrowth, shortSeries } from './series.js';
 import { differingSides, eachSide } from './sides.js';
 import { squeeze } from './squeeze.js';
 import { standardLimits, standardLimitsFirst } from './standard.js';
-import { tendency } from './tendency.js';
+import { opposite, tendency } from './tendency.js';
 
 const MAX_DEPTH = 16;
+// Past this many steps, the techniques further down are tried for a shorter way.
+const COMFORTABLE_LENGTH = 10;
+const SHORTER_WAY_BUDGET = 8000;
+// Series are met last at school, so they must save this many steps to be chosen.
+const SERIES_HANDICAP = 6;
 
 const nearAPoint = (technique) => (goal) => (goal.approach.isInfinite ? undefined : technique(goal));
 const farOut = (technique) => (goal) => (goal.approach.isInfinite ? technique(goal) : undefined);
 
+// Where one of these applies, nothing further down could do better.
+const FIRST = [byLaws, differingSides, dropBars, factorAndCancel, collectTerms, squeeze];
 const ALGEBRA = [
-  byLaws,
-  differingSides,
-  dropBars,
-  factorAndCancel,
-  collectTerms,
-  squeeze,
   joinLogarithms,
   sharedExponent,
   conjugate,
@@ -44,11 +53,12 @@ const ALGEBRA = [
   takeLogarithm,
 ];
 const WITH_LHOPITAL = [...ALGEBRA, standardLimitsFirst, lHopital, dominantTerm, farOut(combineFractions)];
+const LAST_RESORTS = [pythagoras, differenceToProduct, oscillation, ratesOfGrowth, shortSeries, splitLogarithm];
 // How far a goal may reach. A technique that only pays off if the rest is easy passes on a shorter ladder.
 const LADDERS = {
-  algebra: [...ALGEBRA, farOut(combineFractions)],
-  lhopital: WITH_LHOPITAL,
-  all: [...WITH_LHOPITAL, oscillation, ratesOfGrowth, shortSeries, eachSide],
+  algebra: [...FIRST, ...ALGEBRA, farOut(combineFractions)],
+  lhopital: [...FIRST, ...WITH_LHOPITAL],
+  all: [...FIRST, ...WITH_LHOPITAL, ...LAST_RESORTS],
 };
 
 /** A polynomial at infinity follows its leading term, which needs no working when it is only a part. */
@@ -68,6 +78,7 @@ function workedPart(node, approach) {
 const lawsFor = (node, approach) => tendency(node, approach, (part) => tendencyOf(part, approach));
 
 function tendencyOf(node, approach) {
+  if (node.type === 'neg') return opposite(node, tendencyOf(node.args[0], approach));
   if (!approach.tendencies.has(node)) {
     const found = polynomialEnd(node, approach) ?? lawsFor(node, approach);
     approach.tendencies.set(node, found.kind === 'form' ? workedPart(node, approach) : found);
@@ -93,6 +104,20 @@ function createGoal(tree, context) {
   };
 }
 
+const lengthOf = ({ steps }) =>
+  steps.length + (steps.some(({ rule }) => rule === 'limit.series.replace') ? SERIES_HANDICAP : 0);
+
+function climb(goal) {
+  let best;
+  for (const technique of LADDERS[goal.reach]) {
+    const attempt = () => ifDefined(() => technique(goal));
+    const solved = best ? withinBudget(SHORTER_WAY_BUDGET, attempt) : attempt();
+    if (solved && (!best || lengthOf(solved) < lengthOf(best) - 1)) best = solved;
+    if (best && (FIRST.includes(technique) || lengthOf(best) <= COMFORTABLE_LENGTH)) break;
+  }
+  return best ?? (goal.reach === 'all' ? eachSide(goal) : undefined);
+}
+
 /** `isFirst` marks a limit that the reader has not met yet, and `uses` counts L'Hôpital's rule. */
 export function solveLimit(tree, { approach, reach = 'all', uses = 0, isFirst = false }) {
   spend(20);
@@ -100,11 +125,8 @@ export function solveLimit(tree, { approach, reach = 'all', uses = 0, isFirst = 
   approach.open.push(tree);
   try {
     const goal = ifDefined(() => createGoal(tree, { approach, reach, uses, isFirst }));
-    for (const technique of goal ? LADDERS[reach] : []) {
-      const solved = ifDefined(() => technique(goal));
-      if (solved) return isFirst ? { ...solved, steps: [...formSteps(goal), ...solved.steps] } : solved;
-    }
-    return undefined;
+    const solved = goal && climb(goal);
+    return solved && isFirst ? { ...solved, steps: [...formSteps(goal), ...solved.steps] } : solved;
   } finally {
     approach.open.pop();
   }

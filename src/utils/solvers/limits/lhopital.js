@@ -46,7 +46,9 @@ function settleFactors(goal) {
 
 /** For 0·∞, the two ways to write a quotient, the more promising first. */
 function quotients(goal) {
-  const factors = factorsOf(goal.tree);
+  const isNumber = ({ base }) => goal.tendencyOf(base).isConstant;
+  const numbers = factorsOf(goal.tree).filter(isNumber);
+  const factors = factorsOf(goal.tree).filter((factor) => !isNumber(factor));
   const grows = ({ base, power }) => (power > 0 ? isInfinite : isZero)(goal.tendencyOf(base));
   const [growing, shrinking] = [factors.filter(grows), factors.filter((factor) => !grows(factor))];
   const suitsTop = (row) => {
@@ -58,7 +60,10 @@ function quotients(goal) {
     [shrinking, growing],
     [growing, shrinking],
   ].sort((a, b) => suitsTop(b[0]) - suitsTop(a[0]));
-  return choices.map(([top, bottom]) => [productOf(top), toWritten(toCanonical(productOf(inverted(bottom))))]);
+  return choices.map(([top, bottom]) => [
+    productOf([...numbers, ...top]),
+    toWritten(toCanonical(productOf(inverted(bottom)))),
+  ]);
 }
 
 function differentiateBoth(goal, d, top, bottom) {

@@ -1,34 +1,18 @@
 // A power with the variable in its exponent is written as e to a power, and the exponent's limit decides.
 import * as C from '../../algebra/canonical.js';
-import { toCanonical } from '../../algebra/toCanonical.js';
-import { toWritten } from '../../algebra/toWritten.js';
+
 import { mentions } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { HEADING } from './approach.js';
 import { isProductForm } from './form.js';
 import { finite, hasValue, infinite, isFiniteLimit, outcomeTree } from './outcome.js';
-import { cancel, factorsOf, productOf } from './product.js';
+import { factorsOf, productOf } from './product.js';
 
 const POWER_FORMS = new Set(['1^∞', '0^0', '∞^0', 'power']);
 
 function logarithmOf({ base: { args }, power }) {
   const logarithm = args[0].name === 'e' ? [] : [{ base: W.fn('ln', args[0]), power: 1 }];
   return productOf([...factorsOf(W.num(power)), ...factorsOf(args[1]), ...logarithm]);
-}
-
-/** aˣ/bˣ is (a/b)ˣ. */
-export function sharedExponent(goal) {
-  const { tree, approach, found } = goal;
-  const factors = isProductForm(found) ? factorsOf(tree) : [];
-  const powers = factors.filter(({ base }) => base.type === 'pow' && mentions(base.args[1], approach.variable));
-  const exponents = powers.map(({ base }) => toCanonical(base.args[1]));
-  const ratios = exponents.map((exponent) => C.div(exponent, exponents[0]));
-  if (powers.length < 2 || !ratios.every(C.isInteger)) return undefined;
-  const bases = powers.flatMap(({ base, power }, i) => factorsOf(base.args[0], power * C.toNumber(ratios[i])));
-  const exponent = toWritten(exponents[0]);
-  const joined = { base: W.pow(productOf(cancel(bases).factors), exponent), power: 1 };
-  const next = productOf([...factors.filter((factor) => !powers.includes(factor)), joined]);
-  return goal.carryOn(approach.derive(tree).step('limit.sharedExponent', { exponent }, approach.limit(next)));
 }
 
 export function takeLogarithm(goal) {
@@ -54,6 +38,6 @@ export function takeLogarithm(goal) {
   if (isFiniteLimit(inner.outcome)) {
     d.step('limit.logarithm.undo', { value }, C.isOne(inner.outcome.exact) ? W.E : W.pow(W.E, value));
     d.step('limit.workOut', {}, outcomeTree(outcome));
-  } else d.step('limit.law.largeBase', { base: W.E, exponent: value }, outcomeTree(outcome));
+  } else d.step('limit.law.exponential', { base: W.E, exponent: value }, outcomeTree(outcome));
   return { outcome, steps: d.steps, method: 'logarithm' };
 }

@@ -6,12 +6,10 @@ import { toWritten } from '../../algebra/toWritten.js';
 import { collect, mentions, rewrite, sameTree } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { noteSign } from './laws.js';
-import { isInfinite } from './outcome.js';
-import { factorsOf, negated, productOf, termsOf } from './product.js';
 
-const IN_SINES = { tan: ['sin', 'cos'], cot: ['cos', 'sin'], sec: [undefined, 'cos'], csc: [undefined, 'sin'] };
+import { negated } from './product.js';
 
-const countOf = (tree, type) => collect(tree, (node) => node.type === type).length;
+const countOf = (tree, name) => collect(tree, (node) => node.name === name).length;
 
 export const barsIn = (tree, variable) => collect(tree, (node) => node.name === 'abs' && mentions(node, variable));
 
@@ -34,9 +32,8 @@ export function collectTerms(goal) {
   const { tree, approach } = goal;
   const value = toCanonical(tree);
   const isSimpler = (next) =>
-    countOf(next, 'sym') < countOf(tree, 'sym') ||
-    barsIn(next, approach.variable).length > barsIn(tree, approach.variable).length ||
-    collect(next, (node) => node.name === 'ln').length < collect(tree, (node) => node.name === 'ln').length;
+    [approach.variable, 'ln'].some((name) => countOf(next, name) < countOf(tree, name)) ||
+    countOf(next, 'abs') > countOf(tree, 'abs');
   const collected = toWritten(value);
   if (isSimpler(collected))
     return goal.carryOn(approach.derive(tree).step('limit.collect', {}, approach.limit(collected)));
@@ -44,38 +41,4 @@ export function collectTerms(goal) {
   return expanded && isSimpler(expanded)
     ? goal.carryOn(approach.derive(tree).step('limit.expand', {}, approach.limit(expanded)))
     : undefined;
-}
-
-/** A tangent or its kin at a pole hides a quotient. */
-export function toSines(goal) {
-  const { tree, approach } = goal;
-  const poles = termsOf(tree)
-    .flatMap((term) => factorsOf(term))
-    .map(({ base }) => base)
-    .filter((base) => IN_SINES[base.name] && isInfinite(goal.tendencyOf(base)));
-  if (poles.length === 0) return undefined;
-  const quotient = ({ name, args }) => W.div(...IN_SINES[name].map((part) => (part ? W.fn(part, args[0]) : W.num(1))));
-  const inSines = (term) =>
-    productOf(factorsOf(rewrite(term, (node) => (poles.includes(node) ? quotient(node) : undefined))));
-  const next = W.add(...termsOf(tree).map(inSines));
-  const identities = W.list(...poles.map((pole) => W.eq(pole, quotient(pole))));
-  return goal.carryOn(approach.derive(tree).step('limit.toSines', { identities }, approach.limit(next)));
-}
-
-/** ln a − ln b is ln(a/b), which turns ∞ − ∞ into a quotient. */
-export function joinLogarithms(goal) {
-  const { tree, approach } = goal;
-  for (const { base } of factorsOf(tree)) {
-    const terms = termsOf(base).map(toCanonical);
-    const isLogarithm = (term) => C.isFn(C.withoutCoefficient(term), 'ln');
-    if (terms.length < 2 || !terms.every(isLogarithm) || terms.every(C.looksNegative)) continue;
-    if (!terms.some(C.looksNegative)) continue;
-    const inside = terms.flatMap((term) => {
-      const power = C.pow(C.withoutCoefficient(term).args[0], C.num(C.coefficientOf(term)));
-      return factorsOf(toWritten(power));
-    });
-    const next = rewrite(tree, (node) => (node === base ? W.fn('ln', productOf(inside)) : undefined));
-    return goal.carryOn(approach.derive(tree).step('limit.joinLogarithms', {}, approach.limit(next)));
-  }
-  return undefined;
 }

@@ -2,6 +2,7 @@
 import * as C from '../../algebra/canonical.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
 import { toWritten } from '../../algebra/toWritten.js';
+import { mentions } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { isProductForm } from './form.js';
 import { finite, isZero, outcomeTree } from './outcome.js';
@@ -40,11 +41,12 @@ function pairsIn(goal, factors) {
   });
 }
 
-function quote({ u, shape, order, value }, variable) {
-  const name = variable === 'u' ? 'v' : 'u';
-  const letter = C.sym(name);
-  const quotient = W.div(toWritten(shape(letter)), toWritten(C.pow(letter, C.num(order))));
-  return { formula: W.eq(W.limit(quotient, name, W.num(0)), toWritten(value)), input: W.eq(W.sym(name), u) };
+function quote({ u, shape, order, value }, approach) {
+  const letter = u.type === 'sym' ? u : approach.spareLetter;
+  const input = toCanonical(letter);
+  const quotient = W.div(toWritten(shape(input)), toWritten(C.pow(input, C.num(order))));
+  const formula = W.eq(W.limit(quotient, letter.name, W.num(0)), toWritten(value));
+  return letter === u ? ['limit.standard', { formula }] : ['limit.standardWith', { formula, input: W.eq(letter, u) }];
 }
 
 function applyStandard(goal, reach) {
@@ -53,28 +55,30 @@ function applyStandard(goal, reach) {
   const pairs = pairsIn(goal, factors);
   if (pairs.length === 0) return undefined;
   const others = factors.filter((factor) => !pairs.some((pair) => pair.factor === factor));
-  let rest = cancel([...pairs.flatMap(({ like, factor }) => factorsOf(like, factor.power)), ...others]).factors;
-  const lineWith = (ratios) =>
+  const balance = [...pairs.flatMap(({ like, factor }) => factorsOf(like, factor.power)), ...others];
+  const { factors: reduced, merged } = cancel(balance);
+  const lineWith = (ratios, rest) =>
     approach.limit(
       W.times(...ratios.map(({ ratio }) => ratio), ...(rest.length || !ratios.length ? [productOf(rest)] : [])),
     );
 
   const d = approach.derive(tree);
-  if (pairs.length > 1 || rest.length > 0)
-    d.step('limit.pair', { parts: W.list(...pairs.map(({ like }) => like)) }, lineWith(pairs));
+  if (pairs.length > 1 || reduced.length > 0) {
+    // A bare x only changes places, but anything more needs its cancelling shown.
+    const showsCancelling = merged.length > 0 && pairs.some(({ u }) => u.type !== 'sym');
+    const parts = W.list(...pairs.map(({ like }) => like));
+    d.step('limit.pair', { parts }, lineWith(pairs, showsCancelling ? balance : reduced));
+    if (showsCancelling) d.step('limit.cancel', { factor: toWritten(merged[0]) }, lineWith(pairs, reduced));
+  }
+  let rest = reduced;
   let outcome;
   pairs.forEach((pair, i) => {
     rest = cancel([...factorsOf(toWritten(pair.value), pair.factor.power), ...rest]).factors;
-    const value = i === pairs.length - 1 && toCanonical(productOf(rest));
-    if (value && C.isConstant(value) && rest.every(({ base }) => C.isConstant(toCanonical(base))))
-      outcome = finite(value);
-    d.step(
-      'limit.standard',
-      quote(pair, approach.variable),
-      outcome ? outcomeTree(outcome) : lineWith(pairs.slice(i + 1)),
-    );
+    if (i === pairs.length - 1 && !mentions(productOf(rest), approach.variable))
+      outcome = finite(toCanonical(productOf(rest)));
+    d.step(...quote(pair, approach), outcome?.exact ? outcomeTree(outcome) : lineWith(pairs.slice(i + 1), rest));
   });
-  return outcome ? { outcome, steps: d.steps, method: 'standard' } : goal.carryOn(d, 'standard', reach);
+  return outcome?.exact ? { outcome, steps: d.steps, method: 'standard' } : goal.carryOn(d, 'standard', reach);
 }
 
 /** Where standard limits and algebra are enough. */

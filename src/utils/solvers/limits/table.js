@@ -61,8 +61,7 @@ export function valueTable(tree, approach) {
   }
   if (rows.length === 0) return undefined;
   const x = W.sym(approach.variable);
-  const heading = (direction) =>
-    approach.isInfinite ? x : W.relation(x, direction < 0 ? '<' : '>', approach.point.tree);
+  const heading = (direction) => (approach.isInfinite ? x : approach.sideTree(direction));
   return {
     table: {
       head: directions.flatMap((direction) => [heading(direction), W.apply(W.sym('f'), x)]),

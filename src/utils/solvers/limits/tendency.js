@@ -15,6 +15,7 @@ import { factorsOf } from './product.js';
 const form = (name) => ({ kind: 'form', form: name });
 const by = (law, outcome) => ({ ...outcome, law });
 const ZERO = finite(C.ZERO);
+const ROOTS = new Set(['sqrt', 'cbrt', 'abs']);
 
 function ofSum(terms) {
   const unbounded = terms.filter(isInfinite);
@@ -22,7 +23,7 @@ function ofSum(terms) {
     return terms.some(isBounded) ? boundedSum(terms) : finite(C.add(...terms.map(({ exact }) => exact)));
   const sign = Math.sign(unbounded[0].approx);
   if (unbounded.length > 1 && unbounded.some(({ approx }) => Math.sign(approx) !== sign)) return form('∞−∞');
-  return by(terms.some(isBounded) ? 'sumWithBounded' : 'sum', infinite(sign));
+  return by('sum', infinite(sign));
 }
 
 function ofProduct(factors, approach) {
@@ -61,7 +62,7 @@ function ofPower(node, base, exponent, approach) {
     return finite(ifDefined(() => C.pow(base.exact, exponent.exact)));
   const size = base.kind === 'huge' ? Infinity : Math.abs(base.approx);
   if (size === 1) return UNKNOWN;
-  const law = isInfinite(exponent) ? (size > 1 ? 'largeBase' : 'smallBase') : 'power';
+  const law = isInfinite(exponent) ? 'exponential' : 'power';
   if (size > 1 !== exponent.approx > 0) return by(law, ZERO);
   const isOdd = exponent.isConstant && realPower(-1, exponent.approx) < 0;
   return by(law, infinite(isOdd ? approach.signOf(node) : 1));
@@ -84,7 +85,7 @@ function ofCall(node, input, approach) {
   if (name === 'sin' || name === 'cos') return between(-1, 1);
   if (isBounded(input)) return boundedCall(name, input);
   if (input.kind === 'huge' && FUNCTIONS[name].parity !== 'even') return SIDES;
-  return by('graph', atInfinity(name, input.kind === 'huge' ? Infinity : input.approx));
+  return by(ROOTS.has(name) ? 'power' : 'graph', atInfinity(name, input.kind === 'huge' ? Infinity : input.approx));
 }
 
 function apply(node, approach, ofPart) {
@@ -107,6 +108,17 @@ function apply(node, approach, ofPart) {
   return {
     ...(node.type === 'pow' ? ofPower(node, parts[0], parts[1], approach) : ofCall(node, parts[0], approach)),
     parts,
+  };
+}
+
+/** The tendency of `node`, which is minus the part with the tendency `inner`. */
+export function opposite(node, inner) {
+  const shared = { node, parts: [inner], isConstant: inner.isConstant };
+  if (isFiniteLimit(inner)) return { ...finite(C.neg(inner.exact)), ...shared };
+  if (isBounded(inner)) return { ...between(-inner.low, -inner.high), ...shared };
+  return {
+    ...(isInfinite(inner) ? by('product', infinite(-Math.sign(inner.approx))) : { kind: inner.kind }),
+    ...shared,
   };
 }
 

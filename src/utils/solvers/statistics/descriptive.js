@@ -25,6 +25,10 @@ export const writtenList = (column) =>
 export const approximationWarnings = ({ notation }) =>
   notation === 'approximate' ? [msg('statistics.approximate')] : [];
 
+/** The last decimal place that the data were typed to, if they were typed as decimals. */
+const resolutionOf = ({ notation, denominator }) =>
+  ['whole', 'decimal'].includes(notation) ? Number(`1e-${String(denominator).length - 1}`) : undefined;
+
 function row(name, math, absentKey = 'statistics.label.notApplicable') {
   const label = msg(`statistics.label.${name}`);
   return math ? { label, math } : { label, text: msg(absentKey) };
@@ -80,6 +84,6 @@ export function describe(data) {
     ],
     values,
     warnings: approximationWarnings(column),
-    viz: { kind: 'histogram', sorted: doubles, ...values },
+    viz: { kind: 'histogram', sorted: doubles, resolution: resolutionOf(column), ...values },
   };
 }

@@ -147,6 +147,6 @@ export function regress(columns) {
     ],
     values,
     warnings: approximationWarnings(columns[0]),
-    viz: { kind: 'scatter', xs, ys, line, ...values },
+    viz: { kind: 'scatter', xs, ys, line, slope: values.slope, centre: [x.mean, y.mean].map(Q.toNumber) },
   };
 }

@@ -1,0 +1,68 @@
+// Collects the terms of an antiderivative that differ only by a rational function of x.
+import * as Q from '../../number/rational.js';
+import * as C from '../../algebra/canonical.js';
+import { expand } from '../../algebra/expand.js';
+import { asRationalFunction } from '../../algebra/fractions.js';
+import * as P from '../../algebra/polynomial.js';
+import { lowestTerms } from './lowestTerms.js';
+import { X, hasX, isPolynomial, isRational, isRoot, isSumPower, polynomialOf, powerOf, smallest } from './shapes.js';
+
+const HIGHEST_POWER_TO_EXPAND = 8;
+// A factored form has to be clearly shorter to be worth another step.
+const WORTHWHILE = 0.8;
+
+const isWorthOpening = (factor) => isSumPower(factor) && powerOf(factor) <= HIGHEST_POWER_TO_EXPAND;
+const bodySize = (a) => C.termsOf(a).reduce((size, term) => size + (hasX(term) ? C.size(term) : 0), 0);
+
+/** Multiplies out the brackets whose terms then join others, or that leave the sum shorter. */
+export function collectTerms(value) {
+  const opened = (term) => {
+    const brackets = C.factorsOf(term).filter(isSumPower);
+    return brackets.length && brackets.every(isWorthOpening) ? expand(term) : term;
+  };
+  const all = C.add(...C.termsOf(value).map(opened));
+  if (C.equals(all, value)) return value;
+  const oneByOne = C.termsOf(value).reduce((sum, term) => {
+    const next = C.add(sum, C.neg(term), opened(term));
+    return bodySize(next) < bodySize(sum) ? next : sum;
+  }, value);
+  return bodySize(all) < bodySize(oneByOne) ? all : oneByOne;
+}
+
+/** What is left of a term without its rational factors. All powers of one root count as the same. */
+function kernelOf(term) {
+  const reduced = (factor) =>
+    isRoot(factor) && isRational(factor.args[0]) && factor.args[0].kind !== 'sym'
+      ? C.pow(factor.args[0], C.num(Q.mod(factor.args[1].value, Q.ONE)))
+      : factor;
+  const isKept = (factor) => (hasX(factor) ? !isRational(factor) : !C.isNum(factor));
+  return C.mul(...C.factorsOf(term).filter(isKept).map(reduced));
+}
+
+function rationalForms(sum) {
+  const fraction = asRationalFunction(sum, X);
+  if (!fraction || P.degree(fraction.denominator) < 1) return [];
+  const { quotient, remainder } = P.divide(fraction.numerator, fraction.denominator);
+  const whole = polynomialOf([Q.ZERO, ...quotient.slice(1)]);
+  const proper = lowestTerms(C.sub(sum, polynomialOf(quotient)));
+  return [remainder.length ? C.add(whole, proper) : whole];
+}
+
+function shortestForm(terms, kernel) {
+  const sum = C.add(...terms);
+  if (C.isOne(kernel) && terms.every(isPolynomial)) return sum;
+  const isPlain = terms.length === 1 && C.factorsOf(sum).every((factor) => C.baseOf(factor).kind !== 'add');
+  if (isPlain) return sum;
+  const best = smallest([lowestTerms(sum), ...(C.isOne(kernel) ? rationalForms(sum) : [])]);
+  return C.size(best) <= WORTHWHILE * C.size(sum) ? best : sum;
+}
+
+/** Puts each group of like terms over one denominator, with its common factor in front, where that is shorter. */
+export function factorGroups(value) {
+  const groups = new Map();
+  for (const term of C.termsOf(value)) {
+    const kernel = kernelOf(term);
+    groups.set(kernel.key, { kernel, terms: [...(groups.get(kernel.key)?.terms ?? []), term] });
+  }
+  return C.add(...[...groups.values()].map(({ terms, kernel }) => shortestForm(terms, kernel)));
+}

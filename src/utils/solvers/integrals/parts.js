@@ -1,0 +1,167 @@
+// Integration by parts, with u chosen by LIATE.
+import * as C from '../../algebra/canonical.js';
+import { differentiate } from '../../algebra/differentiate.js';
+import { expand } from '../../algebra/expand.js';
+import * as P from '../../algebra/polynomial.js';
+import * as W from '../../expr/written.js';
+import { lowestTerms } from './lowestTerms.js';
+import { reduced, solvePart, timesTerms, valueOf, workAside } from './plans.js';
+import {
+  X,
+  firstFound,
+  hasPart,
+  hasX,
+  isAlgebraic,
+  isCounting,
+  isExponential,
+  isLinear,
+  isLogOrInverse,
+  isPolynomial,
+  powerOf,
+  separate,
+  smallest,
+} from './shapes.js';
+import { tidied } from './tidy.js';
+import { isWave } from './trigForms.js';
+import { termsInOrder } from './worksheet.js';
+
+const LOWEST_TABULAR_DEGREE = 3;
+const HIGHEST_DEGREE = 30;
+
+/** {u, dv, v, part}, where `part` is the plan that finds v. */
+export function chooseParts(goal, u, dv) {
+  const part = solvePart(goal, dv);
+  return part && { u, dv, part, v: part.plan.sentence ? valueOf(part) : tidied(valueOf(part), goal) };
+}
+
+function stepsToV(sheet, { part, v }) {
+  if (!part || C.isOne(part.plan.f)) return undefined;
+  const { side, terms } = workAside(sheet, part);
+  if (!C.equals(C.add(...terms), v)) side.finish('integral.tidy.collect', {}, [v]);
+  return side.derivation.steps;
+}
+
+/** Names u and dv, and finds du and v. Returns the formula in those letters. */
+export function writeChoice(sheet, choice, rule) {
+  const [first, second] = sheet.taken.includes('u') || sheet.taken.includes('v') ? ['p', 'q'] : ['u', 'v'];
+  const [u, v, du, dv] = [W.sym(first), W.sym(second), W.differential(first), W.differential(second)];
+  const where = { ...sheet.where, [first]: sheet.show(choice.u), [second]: sheet.show(choice.v) };
+  const chosen = W.list(W.eq(u, where[first]), W.eq(dv, sheet.differential(choice.dv)));
+  sheet.note(rule, { factor: choice.u, u }, chosen, { where });
+  const found = W.list(W.eq(du, sheet.differential(slopeOf(choice.u))), W.eq(v, where[second]));
+  sheet.note('integral.parts.pieces', { u, dv }, found, { where, substeps: stepsToV(sheet, choice) });
+  return W.eq(W.integral(u, second), W.sub(W.mul(u, v), W.integral(v, first)));
+}
+
+function slopeOf(u) {
+  const slope = differentiate(u, X);
+  return isPolynomial(slope) ? slope : smallest([slope, lowestTerms(slope)]);
+}
+
+function remainderOf({ u, v }) {
+  const product = C.mul(v, slopeOf(u));
+  return isAlgebraic(product) && !isPolynomial(product) ? lowestTerms(product) : product;
+}
+
+function byParts(goal, choice, rule, remainder = choice && remainderOf(choice)) {
+  const part = choice && solvePart(goal, C.mul(C.MINUS_ONE, remainder));
+  return (
+    part &&
+    reduced(goal, {
+      known: [C.mul(choice.u, choice.v)],
+      parts: [part],
+      method: 'parts',
+      explain: (sheet, line) => sheet.move('integral.parts.apply', { formula: writeChoice(sheet, choice, rule) }, line),
+    })
+  );
+}
+
+/** A logarithm or an inverse function becomes algebraic when differentiated. */
+export function logOrInverseParts(goal) {
+  const isCandidate = (factor) => {
+    const terms = C.termsOf(C.baseOf(factor)).filter(hasX);
+    return isCounting(powerOf(factor)) && terms.length === 1 && isLogOrInverse(C.splitConstant(terms[0], X)[1]);
+  };
+  return firstFound(C.factorsOf(goal.f).filter(isCandidate), (u) =>
+    byParts(goal, chooseParts(goal, u, C.div(goal.f, u)), 'integral.parts.simpler'),
+  );
+}
+
+function tabular(goal, u, dv) {
+  const rows = [{ u, v: dv }];
+  while (!C.isZero(rows[rows.length - 1].u)) {
+    const last = rows[rows.length - 1];
+    const part = solvePart(goal, last.v);
+    if (!part) return undefined;
+    rows.push({ u: differentiate(last.u, X), v: valueOf(part) });
+  }
+  const sign = (i) => C.num((-1) ** i);
+  const terms = rows.slice(1).map(({ v }, i) => C.mul(sign(i), rows[i].u, v));
+  return {
+    f: goal.f,
+    value: C.add(...terms),
+    method: 'parts',
+    write(sheet) {
+      const head = ['sign', 'derivatives', 'integrals'].map((name) => ({ key: `integral.parts.table.${name}` }));
+      const cells = rows.map((row, i) => [W.num((-1) ** i), sheet.show(row.u), sheet.show(row.v)]);
+      sheet.note('integral.parts.tabular', { u, dv }, undefined, { table: { head, rows: cells } });
+      return sheet.finish('integral.parts.diagonals', {}, timesTerms(sheet.factor, terms));
+    },
+  };
+}
+
+export const repeatsItself = (a) => (isWave(a) && isLinear(a.args[0])) || (isExponential(a) && isLinear(a.args[1]));
+
+/** A polynomial loses a degree when differentiated. */
+export function polynomialParts(goal) {
+  const [u, dv] = separate(goal.f, isPolynomial);
+  if (!hasX(u) || isAlgebraic(dv) || hasPart(dv, isLogOrInverse)) return undefined;
+  const degree = (P.coefficientsOf(u, X)?.length ?? Infinity) - 1;
+  if (degree > HIGHEST_DEGREE) return undefined;
+  if (degree >= LOWEST_TABULAR_DEGREE && repeatsItself(dv)) return tabular(goal, u, dv);
+  return byParts(goal, chooseParts(goal, u, dv), 'integral.parts.simpler');
+}
+
+/** A squared denominator g² suggests dv = g′/g² dx, as for x eˣ/(x + 1)². Worth it if g then cancels. */
+export function denominatorParts(goal) {
+  const isRepeated = (factor) => C.baseOf(factor).kind === 'add' && powerOf(factor) < -1;
+  if (isAlgebraic(goal.f)) return undefined;
+  return firstFound(C.factorsOf(goal.f).filter(isRepeated), (factor) => {
+    const dv = C.mul(factor, lowestTerms(differentiate(factor.args[0], X)));
+    const choice = chooseParts(goal, C.div(goal.f, dv), dv);
+    const remainder = choice && lowestTerms(C.mul(choice.v, differentiate(choice.u, X)));
+    const isSimpler = remainder && C.size(remainder) < C.size(goal.f);
+    return isSimpler ? byParts(goal, choice, 'integral.parts.denominator', remainder) : undefined;
+  });
+}
+
+/** A sum whose terms cannot be integrated apart, because parts on one leaves an integral that cancels another. */
+export function cancellingParts(goal) {
+  const terms = C.termsOf(expand(goal.f));
+  if (terms.length < 2 || terms.length > 4 || isAlgebraic(goal.f)) return undefined;
+  const options = termsInOrder(C.add(...terms)).flatMap((term) =>
+    C.factorsOf(term)
+      .filter((factor) => hasX(factor) && !isPolynomial(factor))
+      .flatMap((factor) => [factor, C.div(term, factor)].map((u) => ({ term, u }))),
+  );
+  return firstFound(options, ({ term, u }) => {
+    const choice = hasX(u) && !C.equals(u, term) && chooseParts(goal, u, C.div(term, u));
+    const others = C.sub(C.add(...terms), term);
+    const taken = choice && expand(C.mul(choice.v, differentiate(u, X)));
+    if (!choice || !C.isZero(C.sub(others, taken))) return undefined;
+    const known = C.mul(u, choice.v);
+    return {
+      f: goal.f,
+      value: known,
+      method: 'parts',
+      usesParts: true,
+      write(sheet) {
+        const rest = sheet.integral(others);
+        sheet.move('integral.step.split', {}, [sheet.integral(term), rest]);
+        const formula = writeChoice(sheet, choice, 'integral.parts.first');
+        sheet.move('integral.parts.apply', { formula }, [sheet.show(known), W.neg(rest), rest]);
+        return sheet.finish('integral.parts.cancel', {}, [C.mul(sheet.factor, known)]);
+      },
+    };
+  });
+}

@@ -1,0 +1,138 @@
+// The ladder: techniques in the order in which a course would try them. The first that succeeds wins.
+import { ifDefined, spend } from '../../number/budget.js';
+import * as C from '../../algebra/canonical.js';
+import { knownSign, unknownSign } from './absoluteValues.js';
+import { cyclicParts } from './cyclicParts.js';
+import { constantFactor, expandBrackets, expandToPowers, sumRule } from './linearity.js';
+import { commonBase, logOfPower, logOfProduct, splitExponent } from './logsAndPowers.js';
+import { longDivision, partialFractions, singleFraction } from './partialFractions.js';
+import { cancellingParts, denominatorParts, logOrInverseParts, polynomialParts } from './parts.js';
+import { eulerSubstitution, quotientByRoot, splitBesideRoot } from './quadraticRoots.js';
+import { completeSquare, splitNumerator, unitLeadingCoefficient } from './quadratics.js';
+import { mergeRoots, rootConjugate, shorterFraction, simplifyRoot } from './radicands.js';
+import { rationalize, removeOneRoot } from './rationalizing.js';
+import { firstFound, hasX, isRational } from './shapes.js';
+import { ALL_REALS } from './signs.js';
+import {
+  anyInner,
+  awkwardBracket,
+  exponentialInner,
+  innerDerivative,
+  linearInner,
+  logarithmInner,
+  powerOfX,
+  shiftedArgument,
+} from './substitution.js';
+import { surdFactors } from './surdFactors.js';
+import { table } from './table.js';
+import {
+  commonAngle,
+  hyperbolicAsExponential,
+  productToSum,
+  rootOfHalfAngle,
+  sinesAndCosines,
+  trigConjugate,
+} from './trigIdentities.js';
+import { trigPowers } from './trigPowers.js';
+import { bySymmetry, halfAngleTangent, waveQuotient } from './trigRational.js';
+import { anyTrigSubstitution, trigSubstitution } from './trigSubstitution.js';
+import { exponentialTimesRational, repeatedDenominator, rootTimesRational } from './undetermined.js';
+
+const MAX_DEPTH = 30;
+
+const FIRST = [
+  table,
+  sumRule,
+  expandToPowers(1),
+  logOfPower,
+  knownSign,
+  innerDerivative,
+  awkwardBracket,
+  expandToPowers(Infinity),
+];
+const QUADRATIC = [unitLeadingCoefficient, splitNumerator, completeSquare];
+
+const RATIONAL = [
+  ...FIRST,
+  singleFraction,
+  ...QUADRATIC,
+  powerOfX,
+  longDivision,
+  trigSubstitution,
+  repeatedDenominator,
+  partialFractions,
+  surdFactors,
+  expandBrackets,
+];
+
+const GENERAL = [
+  ...FIRST,
+  unknownSign,
+  trigPowers,
+  productToSum,
+  cyclicParts,
+  logOrInverseParts,
+  linearInner,
+  commonBase,
+  splitExponent,
+  rootOfHalfAngle,
+  commonAngle,
+  trigConjugate,
+  waveQuotient,
+  ...QUADRATIC,
+  trigSubstitution,
+  rationalize,
+  simplifyRoot,
+  powerOfX,
+  exponentialInner,
+  bySymmetry,
+  polynomialParts,
+  quotientByRoot,
+  rootTimesRational,
+  splitBesideRoot,
+  expandBrackets,
+  halfAngleTangent,
+  exponentialTimesRational,
+  anyInner,
+  shorterFraction,
+  rootConjugate,
+  eulerSubstitution,
+  removeOneRoot,
+  mergeRoots,
+  anyTrigSubstitution,
+  logarithmInner,
+  denominatorParts,
+  cancellingParts,
+  hyperbolicAsExponential,
+  sinesAndCosines,
+  logOfProduct,
+  shiftedArgument,
+];
+
+function ladderFor(f) {
+  if (!C.isOne(f) && f.kind !== 'add' && !C.factorsOf(f).every(hasX)) return [constantFactor];
+  return isRational(f) ? RATIONAL : GENERAL;
+}
+
+/**
+ * A plan for ∫f dx, or undefined. A technique gets a goal {f, range, solve}, where `range` bounds x and
+ * `solve(g, range?)` searches further. Goals are remembered, and one that is in progress is refused.
+ */
+export function search(integrand) {
+  const results = new Map();
+  const inProgress = new Set();
+
+  function solve(f, range) {
+    const key = `${range}${f.key}`;
+    if (results.has(key)) return results.get(key);
+    if (inProgress.has(f.key) || inProgress.size >= MAX_DEPTH) return undefined;
+    spend(C.size(f) * 2);
+    inProgress.add(f.key);
+    const goal = { f, range, solve: (g, within = range) => solve(g, within) };
+    const plan = firstFound(ladderFor(f), (technique) => ifDefined(() => technique(goal)));
+    inProgress.delete(f.key);
+    results.set(key, plan);
+    return plan;
+  }
+  return solve(integrand, ALL_REALS);
+}

@@ -1,0 +1,36 @@
+// The indefinite integral as a calculator's solution.
+import { msg } from '../../expr/message.js';
+import * as W from '../../expr/written.js';
+import { derive } from '../../steps/derivation.js';
+import { toPlain } from '../../notation/plain.js';
+import { findAntiderivative } from './index.js';
+import { methodOf } from './methods.js';
+
+function notFound(tree) {
+  return {
+    status: 'unsolved',
+    results: [{ text: msg('integral.notFound') }],
+    offer: {
+      label: msg('integral.offerDefinite'),
+      calculator: 'calculus/definite',
+      inputs: { expression: toPlain(tree), lower: '0', upper: '1' },
+    },
+  };
+}
+
+export function solveIntegral({ tree, variable }) {
+  const found = findAntiderivative(tree, variable);
+  if (!found) return notFound(tree);
+  const { antiderivative, steps, method } = found;
+  const constant = W.sym(variable === 'C' ? 'K' : 'C');
+  const answer = W.add(...(antiderivative.type === 'add' ? antiderivative.args : [antiderivative]), constant);
+  const last = derive(antiderivative, { claim: 'antiderivative', variable, where: { [constant.name]: W.num(0) } });
+  last.step('integral.step.addConstant', { constant }, answer);
+  return {
+    method: methodOf(method),
+    steps: [...steps, ...last.steps],
+    results: [{ math: answer }],
+    answer,
+    viz: { kind: 'tangent', tree: antiderivative, variable, order: 1, derivative: tree, antiderivative: true },
+  };
+}

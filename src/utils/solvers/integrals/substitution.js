@@ -1,0 +1,206 @@
+// u = g(x): divide by g′ and see whether x is gone.
+import { ifDefined } from '../../number/budget.js';
+import * as Q from '../../number/rational.js';
+import * as C from '../../algebra/canonical.js';
+import { differentiate } from '../../algebra/differentiate.js';
+import { expand } from '../../algebra/expand.js';
+import { together } from '../../algebra/fractions.js';
+import * as W from '../../expr/written.js';
+import { coreOf, inPowersOf, strideOf, withCore, withPolynomial } from './inTermsOf.js';
+import { lowestTerms } from './lowestTerms.js';
+import { substituted } from './plans.js';
+import {
+  U,
+  X,
+  firstFound,
+  hasPart,
+  hasX,
+  isAlgebraic,
+  isExponential,
+  isLinear,
+  isPowerOfX,
+  isRoot,
+  isSumPower,
+  isX,
+  partsWhere,
+  powerOf,
+  separate,
+} from './shapes.js';
+import { rangeOf } from './signs.js';
+import { table } from './table.js';
+import { hasTrig } from './trigForms.js';
+
+const MAX_TRIES = 2;
+const LOWEST_POWER_WORTH_KEEPING = 3;
+
+export const backToX = (a) => C.substitute(a, U, X);
+
+/** u = …, du = … dx */
+export const definitionOf = (outer, next, inner, slope = differentiate(inner, X)) => [
+  W.eq(next.symbol, outer.show(inner)),
+  W.eq(next.differential(C.ONE), outer.differential(slope)),
+];
+
+/** The plan for u = inner, given the new integrand in U. `solved` is [a function of x, what it is in U], if needed. */
+export function substitute(goal, inner, integrand, { rule, method = 'substitution', solved, slope, back } = {}) {
+  return substituted(goal, {
+    inner,
+    integrand: backToX(integrand),
+    range: rangeOf(inner, goal.range),
+    back,
+    method: isLinear(inner) && !solved ? undefined : method,
+    introduce(outer, next) {
+      const facts = definitionOf(outer, next, inner, slope);
+      if (solved) facts.push(W.eq(next.show(backToX(solved[1])), outer.show(solved[0])));
+      const plain = isLinear(inner) ? 'integral.substitution.linear' : 'integral.substitution.inner';
+      outer.note(rule ?? plain, { u: next.symbol, inner }, W.lines(...facts));
+    },
+  });
+}
+
+function candidatesIn(f) {
+  const isCandidate = (a) => a.kind === 'fn' || (a.kind === 'pow' && !C.isInteger(a.args[1]));
+  const found = new Map();
+  for (const part of partsWhere(f, (a) => a.kind === 'fn' || a.kind === 'pow')) {
+    for (const g of isCandidate(part) && part !== f ? [...part.args, part] : part.args)
+      if (hasX(g) && !isX(g) && !C.isFn(g, 'abs')) found.set(g.key, g);
+  }
+  for (const factor of f.kind === 'mul' ? f.args : []) if (factor.kind === 'add') found.set(factor.key, factor);
+  return [...found.values()];
+}
+
+/** Cancels the brackets that differ only by a constant factor. */
+function cancelled(a) {
+  const [moving, rest] = separate(a, hasX);
+  if (C.contains(moving, U) || !C.factorsOf(moving).some((factor) => C.baseOf(factor).kind === 'add')) return a;
+  const aligned = C.factorsOf(together(moving)).map((factor) => {
+    const [base, exponent] = [C.baseOf(factor), C.exponentOf(factor)];
+    const isTurned = base.kind === 'add' && C.isInteger(exponent) && C.looksNegative(base.args[0]);
+    return isTurned ? C.mul(C.pow(C.MINUS_ONE, exponent), C.pow(C.neg(base), exponent)) : factor;
+  });
+  return C.mul(rest, ...aligned);
+}
+
+/** {g, slope, quotient, integrand?}: the integrand in U is there only if g′ is a factor and x occurs in g alone. */
+function divideBySlope(f, g) {
+  const slope = differentiate(g, X);
+  if (C.isZero(slope)) return undefined;
+  const quotient = C.div(C.substitute(f, g, U), C.substitute(slope, g, U));
+  const integrand = hasX(quotient) ? cancelled(quotient) : quotient;
+  return { g, slope, quotient: integrand, integrand: hasX(integrand) ? undefined : integrand };
+}
+
+const trials = new WeakMap();
+
+function trialsOf(f) {
+  if (!trials.has(f))
+    trials.set(
+      f,
+      candidatesIn(f).flatMap((g) => ifDefined(() => divideBySlope(f, g)) ?? []),
+    );
+  return trials.get(f);
+}
+
+/** The trial once g = shift + scale·core has been solved for its core. */
+function solvedForCore({ g, slope, quotient }) {
+  const { shift, scale, core } = coreOf(g) ?? {};
+  const value = core && C.div(C.sub(U, shift), scale);
+  const integrand = core ? ifDefined(() => withCore(quotient, core, value)) : withPolynomial(quotient, g, U);
+  return integrand && { g, slope, integrand, solved: core && [core, value] };
+}
+
+/** Brackets under a root, a bar or a high power are what a substitution is meant to remove. */
+const difficulty = (a) =>
+  (a.kind === 'pow' && a.args[0].kind === 'add' ? 5 : 1) + a.args.reduce((sum, arg) => sum + difficulty(arg), 0);
+
+function easiestFirst(goal, options) {
+  const cost = ({ integrand }) => difficulty(C.splitConstant(integrand, U)[1]);
+  const ranked = options.length > 1 ? [...options].sort((a, b) => cost(a) - cost(b)) : options;
+  return firstFound(ranked.slice(0, MAX_TRIES), ({ g, integrand, slope, solved }) =>
+    substitute(goal, g, integrand, { slope, solved, rule: solved && 'integral.substitution.solved' }),
+  );
+}
+
+const isTermwise = (integrand) =>
+  C.factorsOf(backToX(integrand)).every(
+    (factor) => !hasX(factor) || isPowerOfX(factor) || (isSumPower(factor) && isAlgebraic(factor)),
+  );
+
+/** The derivative of an inner function is a factor. Powers of sin 2x are left to the trigonometric techniques. */
+export function innerDerivative(goal) {
+  const all = trialsOf(goal.f);
+  const isStandard = ({ integrand }) => table({ f: C.splitConstant(backToX(integrand), X)[1] });
+  const exact = all.filter((trial) => trial.integrand && (!hasTrig(goal.f) || !isLinear(trial.g) || isStandard(trial)));
+  if (!exact.length) return undefined;
+  const isWider = ({ g, integrand }) => !integrand && exact.some((trial) => C.equals(trial.g, coreOf(g)?.core ?? g));
+  const wider = all.filter(isWider).flatMap((trial) => solvedForCore(trial) ?? []);
+  return easiestFirst(goal, [...exact, ...wider.filter(({ integrand }) => isTermwise(integrand))]);
+}
+
+export const linearInner = (goal) =>
+  easiestFirst(
+    goal,
+    trialsOf(goal.f).filter(({ g, integrand }) => integrand && isLinear(g)),
+  );
+
+/** x⁴(1 − x)²⁰ and x³√(4 − x²): with u for the awkward bracket, the rest multiplies out. */
+export function awkwardBracket(goal) {
+  const brackets = C.factorsOf(goal.f).filter((factor) => C.baseOf(factor).kind === 'add');
+  const weight = (factor) => (isSumPower(factor) ? powerOf(factor) : Infinity);
+  const worst = brackets.reduce((a, b) => (weight(b) > weight(a) ? b : a), brackets[0]);
+  if (!worst || weight(worst) < LOWEST_POWER_WORTH_KEEPING || powerOf(worst) === -1) return undefined;
+  const trial = trialsOf(goal.f).find(({ g }) => C.equals(g, C.baseOf(worst)));
+  const solved = trial && solvedForCore(trial);
+  if (!solved || !isTermwise(solved.integrand)) return undefined;
+  const isLonger = (factor) => isSumPower(factor) && powerOf(factor) >= weight(worst);
+  return C.factorsOf(backToX(solved.integrand)).some(isLonger) ? undefined : easiestFirst(goal, [solved]);
+}
+
+/** Any inner function, where the x that is left can be written in terms of it. */
+export function anyInner(goal) {
+  const isWorthTrying = ({ g, integrand }) => !integrand && !isRoot(g) && !isLinear(g) && !isPowerOfX(g);
+  const options = trialsOf(goal.f)
+    .filter(isWorthTrying)
+    .flatMap((trial) => solvedForCore(trial) ?? []);
+  return easiestFirst(
+    goal,
+    options.filter(({ integrand }) => difficulty(integrand) < difficulty(goal.f)),
+  );
+}
+
+/** x sin(x + 1)², x²e^(x + 3)/…: shifts x so that a function's argument is a bare letter. */
+export function shiftedArgument(goal) {
+  const isArgument = (g) => hasPart(goal.f, (part) => part.kind === 'fn' && C.equals(part.args[0], g));
+  const trial = trialsOf(goal.f).find(({ g }) => isLinear(g) && isArgument(g));
+  const solved = trial && solvedForCore(trial);
+  return solved && easiestFirst(goal, [solved]);
+}
+
+function inSteps(goal, base, rule, method, isWanted) {
+  const quotient = C.div(C.mul(goal.f, base), differentiate(base, X));
+  const stride = strideOf(quotient, base);
+  if (!stride || Q.isZero(stride) || !isWanted(stride)) return undefined;
+  const inner = C.pow(base, C.num(stride));
+  const inU = inPowersOf(quotient, base, stride, U);
+  if (!inU) return undefined;
+  const integrand = lowestTerms(backToX(C.div(inU, C.mul(C.num(stride), U))));
+  return substitute(goal, inner, integrand, { rule, method });
+}
+
+/** u = xᵏ, where f·x is a function of xᵏ alone. */
+export const powerOfX = (goal) =>
+  inSteps(goal, X, 'integral.substitution.power', 'substitution', (stride) => Q.toNumber(stride) > 1);
+
+/** u = eᵏˣ, where x occurs only in powers of it. */
+export function exponentialInner(goal) {
+  const [first] = partsWhere(goal.f, (part) => isExponential(part) && isLinear(part.args[1]));
+  return first && inSteps(goal, C.pow(first.args[0], X), 'integral.substitution.power', 'exponential', () => true);
+}
+
+/** u = ln x, so that x = eᵘ. */
+export function logarithmInner(goal) {
+  const inner = C.fn('ln', X);
+  if (!C.contains(goal.f, inner)) return undefined;
+  const integrand = expand(C.substitute(C.mul(C.substitute(goal.f, inner, U), X), X, C.exp(U)));
+  return substitute(goal, inner, integrand, { rule: 'integral.substitution.solved', solved: [X, C.exp(U)] });
+}

@@ -1,0 +1,91 @@
+// Denominators that factor only with roots in their coefficients, such as x⁴ + 1 and x³ − 2.
+import * as Q from '../../number/rational.js';
+import * as C from '../../algebra/canonical.js';
+import { expand } from '../../algebra/expand.js';
+import * as P from '../../algebra/polynomial.js';
+import * as W from '../../expr/written.js';
+import { splitInto } from './linearity.js';
+import { fractionOf } from './partialFractions.js';
+import { U, X, polynomialOf, square } from './shapes.js';
+import { substitute } from './substitution.js';
+import { generalPolynomial, nameUnknowns } from './unknowns.js';
+
+const termCount = (p) => p.filter((coefficient) => !Q.isZero(coefficient)).length;
+const isEven = (p) => p.every((coefficient, i) => i % 2 === 0 || Q.isZero(coefficient));
+
+/** (Ax² + B)/(x⁴ + px² + q) as two pieces {below, top}, where `top` lists its coefficients from the highest. */
+function biquadraticPieces([q, , p], [B, , A = C.ZERO]) {
+  const discriminant = C.sub(square(p), C.mul(C.num(4), q));
+  if (C.constantSign(discriminant) > 0)
+    return [C.ONE, C.MINUS_ONE].map((sign) => {
+      const gap = C.mul(sign, C.sqrt(discriminant));
+      const root = C.add(C.div(C.sub(gap, p), C.TWO));
+      return { below: C.sub(square(X), root), top: [expand(C.div(C.add(C.mul(A, root), B), gap))] };
+    });
+  const s = C.sqrt(q);
+  const k = C.sqrt(C.sub(C.mul(C.TWO, s), p));
+  const constant = C.div(B, C.mul(C.TWO, s));
+  return [k, C.neg(k)].map((middle) => ({
+    below: C.add(square(X), C.mul(middle, X), s),
+    top: [expand(C.div(C.sub(C.mul(C.TWO, constant), A), C.mul(C.TWO, middle))), constant],
+  }));
+}
+
+function biquadratic(goal, { numerator, denominator }) {
+  const lead = Q.inverse(P.leading(denominator));
+  const [top, bottom] = [numerator, denominator].map((p) => P.scale(p, lead));
+  const pieces = biquadraticPieces(bottom.map(C.num), top.map(C.num));
+  const terms = pieces.map(({ below, top: [first, second] }) => {
+    if (!second || C.isZero(first)) return C.div(second ?? first, below);
+    return C.mul(first, C.div(C.add(X, expand(C.div(second, first))), below));
+  });
+  return splitInto(goal, terms, 'partialFractions', (sheet) => {
+    const product = W.mul(...pieces.map(({ below }) => sheet.show(below)));
+    sheet.note('integral.fraction.surdFactors', {}, W.eq(sheet.show(polynomialOf(bottom)), product));
+    const { letters, options, valueOf } = nameUnknowns(
+      sheet,
+      pieces.flatMap((piece) => piece.top),
+    );
+    const width = pieces[0].top.length;
+    const form = pieces.map(({ below }, i) =>
+      W.div(generalPolynomial(sheet, letters.slice(i * width, (i + 1) * width)), sheet.show(below)),
+    );
+    const rule = width === 1 ? 'integral.fraction.form' : 'integral.fraction.fullForm';
+    sheet.note(rule, {}, W.eq(sheet.show(goal.f), W.add(...form)), options);
+    sheet.note('integral.unknowns.match', {}, W.list(...letters.map((_, i) => valueOf(i))), options);
+    sheet.rewrite('integral.fraction.putIn', {}, W.add(...terms.map(sheet.show)));
+  });
+}
+
+/** u = (x + shift)/scale */
+function moved(goal, { top, denominator }, shift, scale, rule) {
+  const x = C.sub(C.mul(scale, U), shift);
+  const [constant, rest] = [denominator[0], polynomialOf(denominator)];
+  const size = C.isOne(scale) ? C.ONE : C.num(Q.abs(constant));
+  const [above, below] = [top, C.div(rest, size)].map((side) => expand(C.substitute(side, X, x)));
+  const inner = C.div(C.add(X, shift), scale);
+  return substitute(goal, inner, C.div(C.mul(scale, above), C.mul(size, below)), { rule, solved: [X, x] });
+}
+
+export function surdFactors(goal) {
+  const fraction = fractionOf(goal.f);
+  if (!fraction) return undefined;
+  const { numerator, denominator, bottom } = fraction;
+  const degree = P.degree(denominator);
+  if (degree < 3 || P.degree(numerator) >= degree || Q.isZero(denominator[0])) return undefined;
+  const isBiquadratic = degree === 4 && isEven(denominator);
+  if (isBiquadratic && isEven(numerator)) return biquadratic(goal, fraction);
+
+  const isBinomial = termCount(denominator) === 2;
+  if ((isBiquadratic || isBinomial) && termCount(numerator) > 1) {
+    const terms = C.termsOf(polynomialOf(numerator)).map((term) => C.div(term, bottom));
+    return splitInto(goal, terms, 'partialFractions');
+  }
+  const ratio = Q.abs(Q.div(denominator[0], P.leading(denominator)));
+  if (isBinomial && !Q.isOne(ratio))
+    return moved(goal, fraction, C.ZERO, C.pow(C.num(ratio), C.ratio(1, degree)), 'integral.fraction.scale');
+  if (degree !== 4 || Q.isZero(denominator[3])) return undefined;
+  const shift = Q.div(denominator[3], Q.mul(Q.of(4), denominator[4]));
+  const isSymmetric = Q.isZero(P.valueAt(P.derivative(denominator), Q.neg(shift)));
+  return isSymmetric ? moved(goal, fraction, C.num(shift), C.ONE, 'integral.substitution.solved') : undefined;
+}

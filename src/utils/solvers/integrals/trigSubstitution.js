@@ -1,0 +1,151 @@
+// x = a sin θ, a tan θ or a sec θ, which turn a sum or a difference of squares into one square.
+import * as C from '../../algebra/canonical.js';
+import { differentiate } from '../../algebra/differentiate.js';
+import { expand } from '../../algebra/expand.js';
+import * as W from '../../expr/written.js';
+import { lowestTerms } from './lowestTerms.js';
+import { substituted } from './plans.js';
+import {
+  X,
+  coefficients,
+  hasPart,
+  isLogOrInverse,
+  isPolynomial,
+  isPowerOfX,
+  isRoot,
+  isX,
+  partsWhere,
+  powerOf,
+  replaceParts,
+  square,
+} from './shapes.js';
+import { ALL_REALS } from './signs.js';
+import { CIRCULAR, compactTrig, fromSineAndCosine, functionsOf, roleOf } from './trigForms.js';
+import { inAngle } from './trigIdentities.js';
+import { termsInOrder } from './worksheet.js';
+
+const ANGLE = functionsOf(CIRCULAR, X);
+const RIGHT_HALF = [-Math.PI / 2, Math.PI / 2];
+const HIGHEST_DENOMINATOR_POWER = 3;
+
+/**
+ * For the quadratic c + bx², with a = √|c| and `leg` = √|b|·x: x is a multiple of `put`, and the root is a·`root`.
+ * `sides` gives the right triangle's [opposite, adjacent, hypotenuse].
+ */
+const FORMS = {
+  sin: { root: 'cos', undo: 'asin', range: RIGHT_HALF, sides: (leg, root, a) => [leg, root, a] },
+  cos: { root: 'sin', undo: 'acos', range: [0, Math.PI], sides: (leg, root, a) => [root, leg, a] },
+  tan: { root: 'sec', undo: 'atan', range: RIGHT_HALF, sides: (leg, root, a) => [leg, a, root] },
+  sec: { root: 'tan', range: ALL_REALS, sides: (leg, root, a) => [root, a, leg] },
+};
+
+/** sin 2θ and tan(θ/2) in terms of θ itself. */
+const inWholeAngle = (a) =>
+  replaceParts(a, (part) => {
+    const [shift, slope] = (roleOf(part) && coefficients(part.args[0], 1)) || [];
+    if (!slope) return undefined;
+    if (C.isInteger(slope)) return inAngle(part, C.ONE);
+    const isHalfTangent = part.name === 'tan' && C.isZero(shift) && C.equals(slope, C.HALF);
+    return isHalfTangent ? C.div(ANGLE.sin, C.add(C.ONE, ANGLE.cos)) : undefined;
+  });
+
+const hasBareAngle = (a) => isX(a) || (!roleOf(a) && a.args.some(hasBareAngle));
+
+const singleAngles = (term) => (inWholeAngle(term) === term ? [term] : termsInOrder(expand(inWholeAngle(term))));
+
+function substituteAngle(goal, quadratic, put) {
+  const [c, , b] = coefficients(quadratic, 2);
+  const { root, undo, range, sides } = FORMS[put];
+  const a = C.sqrt(C.abs(c));
+  const leg = C.mul(C.sqrt(C.abs(b)), X);
+  const x = C.mul(C.div(a, C.sqrt(C.abs(b))), ANGLE[put]);
+  const rootInAngle = C.mul(a, ANGLE[root]);
+  const [opposite, adjacent, hypotenuse] = sides(leg, C.sqrt(quadratic), a);
+  const ratio = (call) => fromSineAndCosine(call, C.div(opposite, hypotenuse), C.div(adjacent, hypotenuse));
+  const angle = undo ? C.fn(undo, C.div(leg, a)) : C.fn('atan', ratio(ANGLE.tan));
+  // For negative x, θ lies in the third quadrant, where tan θ is positive too. The answer differs by a constant.
+  const halfTurn = C.mul(C.HALF, C.PI, C.sub(C.ONE, C.div(X, C.abs(X))));
+
+  const inAngles = replaceParts(goal.f, (part) => {
+    if (C.equals(part, angle)) return X;
+    if (isX(part)) return x;
+    return C.equals(C.baseOf(part), quadratic) ? C.pow(rootInAngle, C.mul(C.TWO, C.exponentOf(part))) : undefined;
+  });
+  if (hasPart(inAngles, (part) => isRoot(part) || isLogOrInverse(part))) return undefined;
+  const slope = differentiate(x, X);
+  const inX = (term) =>
+    replaceParts(term, (part) => (isX(part) ? angle : roleOf(part) && isX(part.args[0]) ? ratio(part) : undefined));
+
+  return substituted(goal, {
+    inner: undo ? angle : C.add(angle, halfTurn),
+    integrand: compactTrig(lowestTerms(C.mul(inAngles, slope))),
+    range,
+    method: 'trigSubstitution',
+    letters: ['θ', 'φ', 'α'],
+    back: (term) => C.add(...singleAngles(term).map(inX)),
+    introduce(outer, next) {
+      const put = W.eq(outer.symbol, next.show(x));
+      const facts = W.lines(put, W.eq(outer.differential(C.ONE), next.differential(slope)));
+      const inAngleAlone = { variable: next.letter, where: { [outer.letter]: next.show(x) } };
+      outer.note('integral.trigSubstitution.choose', { quadratic, put }, facts, inAngleAlone);
+      const squares = W.eq(
+        outer.show(quadratic),
+        next.show(expand(C.substitute(quadratic, X, x))),
+        next.show(square(rootInAngle)),
+      );
+      const isRooted = hasPart(goal.f, isRoot);
+      const rooted = W.eq(outer.show(C.sqrt(quadratic)), next.show(rootInAngle));
+      outer.note(
+        isRooted ? 'integral.trigSubstitution.root' : 'integral.trigSubstitution.square',
+        { theta: next.symbol, positive: next.show(ANGLE[root]) },
+        isRooted ? W.lines(W.eq(...squares.args.slice(1)), rooted) : squares,
+      );
+    },
+    writeBack(outer, next, terms, restore) {
+      const single = terms.flatMap(singleAngles);
+      if (terms.some((term) => inWholeAngle(term) !== term))
+        next.finish('integral.trigSubstitution.singleAngle', { theta: next.symbol }, single);
+      const calls = partsWhere(C.add(...single), roleOf);
+      if (calls.length) {
+        const ratios = calls.map((call) => W.eq(next.show(call), outer.show(inX(call))));
+        const params = { theta: next.symbol, opposite, adjacent, hypotenuse };
+        // Written from the angle's side, as only there is each side defined wherever the other is.
+        outer.note('integral.trigSubstitution.triangle', params, W.lines(...ratios));
+      }
+      const hasAngle = single.some(hasBareAngle);
+      const rule = hasAngle ? 'integral.trigSubstitution.backWithAngle' : 'integral.trigSubstitution.back';
+      return outer.finish(rule, { x: outer.symbol, angle: W.eq(next.symbol, outer.show(angle)) }, restore(single));
+    },
+  });
+}
+
+function byQuadratic(goal, quadratic) {
+  const [c, middle, b] = coefficients(quadratic, 2) ?? [];
+  if (!b || !C.isZero(middle)) return undefined;
+  const [cSign, bSign] = [c, b].map(C.constantSign);
+  if (cSign > 0 && bSign < 0)
+    return substituteAngle(goal, quadratic, C.contains(goal.f, C.fn('acos', X)) ? 'cos' : 'sin');
+  return cSign && bSign > 0 ? substituteAngle(goal, quadratic, cSign > 0 ? 'tan' : 'sec') : undefined;
+}
+
+const isSquareRoot = (a) => isRoot(a) && a.args[1].value.d === 2;
+
+/** A power of x, or a polynomial, times a power of √(c + bx²), or over a power of c + bx². */
+export function trigSubstitution(goal) {
+  const [factor, ...others] = C.factorsOf(goal.f).filter((part) => !isPowerOfX(part) && !isPolynomial(part));
+  if (!factor || others.length) return undefined;
+  const signs = coefficients(C.baseOf(factor), 2)?.map(C.constantSign) ?? [];
+  const power = -powerOf(factor);
+  const isRepeated = signs[0] > 0 && signs[2] > 0 && power >= 2 && power <= HIGHEST_DENOMINATOR_POWER;
+  return isSquareRoot(factor) || (isRepeated && Number.isInteger(power))
+    ? byQuadratic(goal, factor.args[0])
+    : undefined;
+}
+
+/** Wherever else such a root, or an inverse function that the substitution undoes, occurs. */
+export function anyTrigSubstitution(goal) {
+  const [root] = partsWhere(goal.f, isSquareRoot);
+  if (root) return byQuadratic(goal, root.args[0]);
+  const [call] = partsWhere(goal.f, (part) => ['asin', 'acos', 'atan'].includes(part.name) && isX(part.args[0]));
+  return call && byQuadratic(goal, (call.name === 'atan' ? C.add : C.sub)(C.ONE, square(X)));
+}

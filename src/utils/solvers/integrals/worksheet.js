@@ -1,0 +1,79 @@
+// Writes a plan into a derivation. The line is always `done + factor · (the piece being worked on)`.
+import * as C from '../../algebra/canonical.js';
+import { orderTerms, toWritten } from '../../algebra/toWritten.js';
+import { plugIn } from '../../expr/traverse.js';
+import * as W from '../../expr/written.js';
+
+export const termsInOrder = (a) => (a.kind === 'add' ? orderTerms(a) : [a]);
+
+/** A canonical constant times a written tree, with its sign in front and without a factor of 1. */
+export function scaled(coefficient, tree) {
+  if (C.looksNegative(coefficient)) {
+    const size = scaled(C.neg(coefficient), tree);
+    return size.type === 'neg' ? size.args[0] : W.neg(size);
+  }
+  if (C.isOne(coefficient)) return tree;
+  return W.mul(toWritten(coefficient), ...(tree.type === 'mul' ? tree.args : [tree]));
+}
+
+/** `letter` stands for the search's x, `taken` lists the letters in use, and `where` says what they stand for. */
+export function worksheet(derivation, { letter, taken = [letter], where = {}, done = [], factor = C.ONE }) {
+  const state = { letter, taken, where, done, factor };
+  const show = (a) => (letter === 'x' ? toWritten(a) : plugIn(toWritten(a), 'x', W.sym(letter)));
+  function shown(params = {}) {
+    const written = {};
+    for (const name in params) written[name] = params[name].kind ? show(params[name]) : params[name];
+    return written;
+  }
+  function setLine(rule, params, terms, options) {
+    const line = [...done, ...terms];
+    derivation.step(rule, shown(params), line.length ? W.add(...line) : W.num(0), options);
+  }
+
+  const sheet = {
+    ...state,
+    derivation,
+    show,
+    setLine,
+    symbol: W.sym(letter),
+    integral: (a) => W.integral(show(a), letter),
+    /** a·dx */
+    differential(a) {
+      const d = W.differential(letter);
+      if (C.isConstant(a)) return scaled(a, d);
+      return C.looksNegative(a) ? W.neg(W.mul(show(C.neg(a)), d)) : W.mul(show(a), d);
+    },
+    freeLetter: (choices) => choices.find((choice) => !taken.includes(choice)) ?? `${choices[0]}${taken.length}`,
+    changed: (changes, other = derivation) => worksheet(other, { ...state, ...changes }),
+
+    /** Parameters may be canonical nodes, here and in every step of a worksheet. */
+    note: (rule, params, math, options) => derivation.note(rule, shown(params), math, options),
+
+    /** Puts written terms in the piece's place. */
+    move(rule, params, terms, options) {
+      setLine(rule, params, C.isOne(factor) ? terms : [scaled(factor, W.add(...terms))], options);
+    },
+
+    /** Puts another integrand, canonical or written, in the piece's place. */
+    rewrite(rule, params, integrand, options) {
+      sheet.move(rule, params, [W.integral(integrand.kind ? show(integrand) : integrand, letter)], options);
+    },
+
+    /** Puts canonical terms, which already include the factor, in the piece's place, and returns them. */
+    finish(rule, params, terms, options) {
+      setLine(rule, params, terms.map(show), options);
+      return terms;
+    },
+
+    /** A fresh worksheet for sub-steps. */
+    aside: (start) => sheet.changed({ done: [], factor: C.ONE }, derivation.aside(start)),
+  };
+  return sheet;
+}
+
+/** The side calculation that `write` puts on a fresh worksheet, as sub-steps. */
+export function sideSteps(sheet, write) {
+  const side = sheet.aside();
+  write(side);
+  return side.derivation.steps;
+}

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { cellsInView, changed, gridFromText, withCellText } from '../../src/utils/calculators/matrixGrid.js';
 import { writeGrid } from '../../src/utils/calculators/matrixText.js';
 import { refusal, solved } from './support.mjs';
 
@@ -39,4 +40,25 @@ test('sizes that do not suit the operation are refused', () => {
   assert.match(refusal('matrix/inverse', { a: '1 2 3\n4 5 6' }).message, /square matrix, but A is 2×3/);
   assert.match(refusal('matrix/add', { a: '1 2', b: '1\n2' }).message, /A is 1×2 and B is 2×1/);
   assert.equal(refusal('matrix/multiply', { a: '1 2', b: '1 2' }).field, 'b');
+});
+
+const gridOf = (text) => gridFromText(text, 'en');
+const typedInto = (text, place, typed) => cellsInView(withCellText(gridOf(text), place, typed, 'en'));
+
+test('the grid keeps cells that are out of view, and leaves them out of the problem', () => {
+  const shrunk = changed(gridOf('1 2\n3 4'), { width: 1 });
+  assert.deepEqual(read(shrunk.text), [[1, 3]]);
+  assert.deepEqual(read(changed(shrunk, { width: 2 }).text), read('1 2\n3 4'));
+  assert.equal(changed(gridOf(''), { height: 5 }).text, '');
+});
+
+test('what is pasted into a cell is one value where it can be, and otherwise a block', () => {
+  for (const text of ['2 1/2', '1,500', '1 - 4', 'abc 12', '12,75'])
+    assert.deepEqual(typedInto('0', [0, 0], text), [[text]]);
+  assert.deepEqual(typedInto('0', [0, 0], '12\n'), [['12']]);
+  assert.deepEqual(typedInto('0', [0, 0], '1, 2, 3'), [['1', '2', '3']]);
+  assert.deepEqual(typedInto('0 0 0', [0, 0], '[[1],[2]]'), [['1'], ['2']]);
+  assert.deepEqual(typedInto('1 2\n3 4', [1, 1], '5\t6').flat(), ['1', '2', '', '3', '5', '6']);
+  assert.deepEqual(withCellText(gridOf(''), [0, 0], 'left\tright\n1\t2', 'en').passedOver, ['left right']);
+  assert.equal(withCellText(gridOf(''), [0, 0], '1 2\n3', 'en'), undefined);
 });

@@ -1,1 +1,81 @@
-export const Heatmap = () => null;
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { msg } from '../../utils/expr/message.js';
+import { framesOf, heatmapModel } from '../../utils/plot/heatmap.js';
+import { MathLabel, MathView } from '../math/index.js';
+import { Slider, VizFrame } from '../plot/index.js';
+import { Column, Directed, TOUCH_TARGET, mathSize, space, useWording } from '../ui/index.js';
+import { HeatmapGrid } from './HeatmapGrid.js';
+import { HeatmapLegend } from './HeatmapLegend.js';
+
+const LIKELY_MARGINS = 50;
+
+/** The matrix of the last revealed step. The slider goes back through the earlier ones. */
+export function Heatmap({ viz, steps, revealed }) {
+  const { t } = useTranslation();
+  const { text } = useWording();
+  const windowWidth = useWindowDimensions().width;
+  const [measured, setMeasured] = useState();
+  const [scrubbed, setScrubbed] = useState();
+  const [picked, setPicked] = useState();
+  const frames = useMemo(() => framesOf(viz, steps, revealed), [viz, steps, revealed]);
+  // Revealing another step brings the picture up to date again.
+  const index = scrubbed?.revealed === revealed ? scrubbed.index : frames.length - 1;
+  const frame = frames[index];
+  // A picked entry is followed through the steps, except those that are about an entry of their own.
+  const ownEntryFrame = frame.focus && frame;
+  const place = picked?.ownEntryFrame === ownEntryFrame ? picked?.place : undefined;
+  const pick = useCallback((next) => setPicked({ place: next, ownEntryFrame }), [ownEntryFrame]);
+  const model = useMemo(() => heatmapModel(viz, frame, place), [viz, frame, place]);
+  const room = measured ?? windowWidth - LIKELY_MARGINS;
+  const stepText = text(
+    frame.step ? msg('matrix.heatmap.step', { n: frame.step, total: steps.length }) : msg('solution.problem'),
+  );
+
+  return (
+    <VizFrame testID="viz-heatmap" title={t('matrix.heatmap.title')} summary={model.summary}>
+      {frames.length > 1 && (
+        <Slider
+          testID="heatmap-steps"
+          label={t('solution.steps')}
+          value={index}
+          valueText={stepText}
+          min={0}
+          max={frames.length - 1}
+          onChange={(next) => setScrubbed({ revealed, index: next })}
+        />
+      )}
+      <Directed
+        style={styles.panels}
+        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}
+      >
+        {model.operands.map((panel, i) => (
+          <Column key={i} gap={space.xs} style={styles.panel}>
+            <MathLabel tree={panel.title} />
+            <HeatmapGrid panel={panel} room={room} />
+          </Column>
+        ))}
+        <Column gap={space.xs} style={[styles.panel, styles.main]}>
+          <MathView tree={frame.title} size={mathSize.small + 1} style={styles.title} />
+          <HeatmapGrid panel={model.main} room={room} chosen={model.chosen} onPick={pick} />
+        </Column>
+      </Directed>
+      <HeatmapLegend limit={model.limit} marks={model.marks} />
+    </VizFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Six cells of 44 need the card's padding on the narrowest phones.
+  panels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.md,
+    marginHorizontal: -space.sm,
+  },
+  panel: { alignItems: 'center' },
+  main: { width: '100%' },
+  title: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET },
+});

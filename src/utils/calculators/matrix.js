@@ -17,7 +17,7 @@ const BUDGET = 2000000;
 
 const fieldA = matrixField('a', { labelKey: 'matrix.input.a' });
 const fieldB = matrixField('b', { labelKey: 'matrix.input.b' });
-const squareA = matrixField('a', { labelKey: 'matrix.input.a', guideKey: 'matrix.input.guideSquare', square: true });
+const squareA = matrixField('a', { labelKey: 'matrix.input.a', square: true });
 const methodField = choiceField('method', {
   labelKey: 'solution.method',
   options: [

@@ -24,7 +24,7 @@ function readCell({ text, position, length }, place, locale) {
   }
 }
 
-/** Reads {rows, tree, passedOver}, with each entry as readConstant gives it. */
+/** Reads {rows, tree}, with each entry as readConstant gives it. */
 export function matrixField(name, options) {
   function read(text, { locale }) {
     const grid = readGrid(text, locale);
@@ -36,9 +36,12 @@ export function matrixField(name, options) {
     const i = rows.findIndex((row) => row.includes(undefined));
     if (i >= 0) {
       const j = rows[i].indexOf(undefined);
-      throw new InputError(msg('matrix.input.emptyCell', placeOf(i, j)), grid.rows[i][j].position);
+      throw new InputError(
+        { ...msg('matrix.input.emptyCell', placeOf(i, j)), unfinished: true },
+        grid.rows[i][j].position,
+      );
     }
-    return { rows, tree: W.matrix(rows.map((row) => row.map(({ tree }) => tree))), passedOver: grid.passedOver };
+    return { rows, tree: W.matrix(rows.map((row) => row.map(({ tree }) => tree))) };
   }
   return { name, kind: 'matrix', guideKey: 'matrix.input.guide', read, ...options };
 }

@@ -5,9 +5,10 @@ import { frameOf, heatmapOf } from './frames.js';
 import { clearBelow, preparePivot } from './pivots.js';
 import { rowWork } from './rowOperations.js';
 import { begin, numberResult, roundingWarnings } from './working.js';
-import { A, det, entryName, indexed, productOf } from './writing.js';
+import { A, det, indexed, productOf } from './writing.js';
 
 const [a, b, c, d, i, j] = [...'abcdij'].map(W.sym);
+const pivot = (index) => W.subscript(W.sym('p'), index);
 const TWO_BY_TWO = {
   text: msg('matrix.determinant.methodTwoByTwo'),
   formula: W.eq(
@@ -27,10 +28,7 @@ const COFACTORS = {
 };
 const ROW_REDUCTION = {
   text: msg('matrix.determinant.methodRows'),
-  formula: W.eq(
-    det(A),
-    W.plusMinus(W.times(entryName('u', 0, 0), entryName('u', 1, 1), W.ELLIPSIS, indexed('u', 'nn'))),
-  ),
+  formula: W.eq(det(A), W.plusMinus(W.times(pivot(W.num(1)), pivot(W.num(2)), W.ELLIPSIS, pivot(W.sym('n'))))),
 };
 
 function byCofactors(arithmetic, derivation, rows) {

@@ -29,6 +29,7 @@ export function rowWork(arithmetic, derivation, start, shape = {}) {
       substeps: sums.steps,
       frame: frameOf(params.operation, rows, {
         split: shape.split,
+        source,
         pivot,
         changed: targets.flatMap((row) => placesInRow(rows, row)),
       }),

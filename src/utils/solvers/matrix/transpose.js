@@ -2,7 +2,7 @@ import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { frameOf, linkedHeatmapOf } from './frames.js';
 import { begin, matrixResults, numbersOf } from './working.js';
-import { A, columnOf, entryName, indexed, matrixOf, sizeOf } from './writing.js';
+import { A, columnOf, entryName, indexed, indices, matrixOf, sizeOf } from './writing.js';
 
 const transposed = (tree) => W.pow(tree, W.sym('T'));
 const TRANSPOSE = transposed(A);
@@ -39,7 +39,7 @@ export function solveTranspose(arithmetic, a) {
   return {
     method: {
       text: msg('matrix.transpose.method'),
-      formula: W.eq(W.subscript(W.group(TRANSPOSE), W.sym('ij')), indexed('a', 'ji')),
+      formula: W.eq(W.subscript(W.group(TRANSPOSE), indices('ij')), indexed('a', 'ji')),
     },
     steps: derivation.steps,
     results: matrixResults(arithmetic, TRANSPOSE, result),

@@ -8,7 +8,8 @@ export const IDENTITY = W.sym('I');
 export const LAMBDA = W.sym('λ');
 
 export const det = (tree) => W.apply(W.sym('det'), tree);
-export const indexed = (letter, index) => W.subscript(W.sym(letter), W.sym(index));
+export const indices = (letters) => W.mul(...[...letters].map(W.sym));
+export const indexed = (letter, index) => W.subscript(W.sym(letter), indices(index));
 /** c₁₂, from places that count from 0. */
 export const entryName = (letter, row, column) => W.subscript(W.sym(letter), W.num(10 * (row + 1) + column + 1));
 export const rowName = (row) => W.subscript(W.sym('R'), W.num(row + 1));

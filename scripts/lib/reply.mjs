@@ -1,3 +1,4 @@
+import { judgeAttempt, readAttempt } from '../../src/utils/calculators/answerChecks.js';
 import { findCalculator } from '../../src/utils/calculators/registry.js';
 import { readInputs, solve } from '../../src/utils/calculators/run.js';
 import { msg } from '../../src/utils/expr/message.js';
@@ -28,16 +29,20 @@ export async function reply({ calculator: key, inputs = {}, locale = 'en-US' }) 
   const start = performance.now();
   const { values, errors, valid } = readInputs(calculator, inputs, locale);
   const solution = valid && solve(calculator, values);
+  const { attempt, error } =
+    valid && inputs.attempt && calculator.answerCheck ? readAttempt(calculator, values, inputs.attempt, locale) : {};
+  const judged = attempt && judgeAttempt(calculator, values, attempt);
   const ms = performance.now() - start;
 
-  if (!solution) {
-    const [[field, { reason, position }]] = Object.entries(errors);
+  if (!solution || error) {
+    const [[field, { reason, position }]] = Object.entries(error ? { attempt: error } : errors);
     return { status: 'invalid', error: { field, message: wording.text(reason), position }, ms };
   }
   const { status, answer, estimate, method, steps } = solution;
   return {
     status,
-    values: solution.values,
+    values: { ...solution.values, verdict: judged?.verdict },
+    feedback: judged?.reason && wording.text(judged.reason),
     answer: answer && toAscii(inX(answer)),
     estimate,
     method: method && [method.text, method.formula].filter(Boolean).map(wording.text).join('\n'),

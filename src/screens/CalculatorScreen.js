@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Examples } from '../components/inputs/Examples.js';
 import { ProblemForm } from '../components/inputs/ProblemForm.js';
+import { AnswerCheck } from '../components/solution/AnswerCheck.js';
 import { Solution } from '../components/solution/Solution.js';
 import { AppText, Chips, IconButton, Pane, Screen, useScrolling, useTwoPanes } from '../components/ui/index.js';
 import { useDispatch, useSlice } from '../redux/Store.js';
@@ -46,6 +47,9 @@ function Workspace({ calculator, picker, draft, setDraft, onOffer }) {
       <Pane flex={2} testID="inputs-pane" {...(!twoPanes && paneProps)}>
         {picker}
         <ProblemForm calculator={calculator} inputs={inputs} reading={reading} onChange={change} onSolve={onSolve} />
+        {calculator.answerCheck && (
+          <AnswerCheck calculator={calculator} values={reading.valid ? reading.values : undefined} />
+        )}
         {isEmpty && (
           <Examples calculator={calculator} onPick={(example) => setDraft({ inputs: example, locale: 'en' })} />
         )}

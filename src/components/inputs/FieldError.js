@@ -29,13 +29,16 @@ function Excerpt({ text, position, length = 1 }) {
   );
 }
 
-/** The cause of an error from readInputs, and the place in `text` where it has one. */
+/** The cause of an error from readInputs, and the place in `text` where it has one. An `unfinished` reason is only a hint. */
 export function FieldError({ error: { reason, position, length }, text = '' }) {
   const spoken = useWording().spoken(reason);
+  const { unfinished } = reason;
   useEffect(() => {
+    if (unfinished) return undefined;
     const timer = setTimeout(announce, ANNOUNCE_AFTER_MS, spoken);
     return () => clearTimeout(timer);
-  }, [spoken]);
+  }, [spoken, unfinished]);
+  if (unfinished) return <Sentence message={reason} variant="caption" />;
   return (
     <Column gap={space.xs} testID="error">
       <Sentence message={reason} variant="label" tone="danger" />

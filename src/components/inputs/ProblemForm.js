@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Content } from '../math/index.js';
-import { AppText, Button, Card, Column, space } from '../ui/index.js';
+import { Button, Card } from '../ui/index.js';
 import { Field } from './Field.js';
+import { ReadAs } from './ReadAs.js';
 
 /** A calculator's fields, the "read as" line and Solve. `reading` is what readInputs gave for `inputs`. */
 export function ProblemForm({ calculator, inputs, reading: { values, errors, valid }, onChange, onSolve }) {
@@ -27,12 +27,7 @@ export function ProblemForm({ calculator, inputs, reading: { values, errors, val
           />
         );
       })}
-      {problem && (
-        <Column gap={space.xs} testID="read-as">
-          <AppText variant="caption">{t('ui.calculator.readAs')}</AppText>
-          <Content content={problem} />
-        </Column>
-      )}
+      {problem && <ReadAs content={problem} />}
       <Button testID="solve" look="primary" label={t('ui.calculator.solve')} disabled={!valid} onPress={onSolve} />
     </Card>
   );

@@ -34,7 +34,7 @@ export function Screen({ title, onBack, actions, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
           {onBack && <IconButton icon="arrow-back" mirrors label={t('ui.back')} onPress={onBack} />}
-          <AppText variant="title" style={styles.fill}>
+          <AppText variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
             {title}
           </AppText>
           {actions}
@@ -69,6 +69,7 @@ export function Pane({ flex = 1, maxWidth, ...props }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, paddingHorizontal: space.xs },
   barWithoutBack: { paddingStart: space.md },
   panes: { flex: 1, flexDirection: 'row' },

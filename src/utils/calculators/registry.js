@@ -1,4 +1,5 @@
 // The one list of calculators. Home, search, Continue, formula links, the calculator screen and scripts/solve.mjs all read it.
+import { definiteCheck, derivativeCheck, integralCheck, limitCheck, rootsCheck } from './answerChecks.js';
 import { definiteCalculators } from './definite.js';
 import { derivativeCalculators } from './derivative.js';
 import { equationsCalculators } from './equations.js';
@@ -10,15 +11,22 @@ import { matrixCalculators } from './matrix.js';
 import { statisticsCalculators } from './statistics.js';
 import { trigonometryCalculators } from './trigonometry.js';
 
+const checkedBy = (answerCheck, calculators) => calculators.map((calculator) => ({ ...calculator, answerCheck }));
+
 /** In the order of Home's grid. A module with a `tab` opens that tab, not the calculator screen. */
 export const MODULES = [
-  { key: 'equations', calculators: equationsCalculators },
+  { key: 'equations', calculators: checkedBy(rootsCheck, equationsCalculators) },
   { key: 'geometry', calculators: geometryCalculators },
   { key: 'trigonometry', calculators: trigonometryCalculators },
   { key: 'statistics', calculators: statisticsCalculators },
   {
     key: 'calculus',
-    calculators: [...derivativeCalculators, ...integralCalculators, ...definiteCalculators, ...limitCalculators],
+    calculators: [
+      ...checkedBy(derivativeCheck, derivativeCalculators),
+      ...checkedBy(integralCheck, integralCalculators),
+      ...checkedBy(definiteCheck, definiteCalculators),
+      ...checkedBy(limitCheck, limitCalculators),
+    ],
   },
   { key: 'graph', calculators: graphCalculators, tab: 'Graph' },
   { key: 'matrix', calculators: matrixCalculators },

@@ -63,7 +63,7 @@ function print(root, ascii) {
       case 'mul':
         return product(node);
       case 'div':
-        return `${['add', 'div', 'limit', 'integral', 'sum'].includes(a.type) ? inBrackets(a) : text(a)}/${b.type === 'pow' ? text(b) : tight(b)}`;
+        return `${['add', 'div', 'limit', 'integral', 'sum'].includes((a.type === 'neg' ? a.args[0] : a).type) ? inBrackets(a) : text(a)}/${b.type === 'pow' ? text(b) : tight(b)}`;
       case 'pow':
         return isFunctionPower(node) && !ascii ? call(a, `^${text(b)}`) : `${text(a)}^${script(b)}`;
       case 'fn':

@@ -10,3 +10,8 @@ export function describePage({ language, dark }) {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
 }
+
+/** Lets the exported web build reload with no network. Browsers offer this only to pages served securely. */
+export function keepOffline() {
+  if (Platform.OS === 'web' && !__DEV__) navigator.serviceWorker?.register('/sw.js');
+}

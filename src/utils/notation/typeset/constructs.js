@@ -67,11 +67,11 @@ export function radical(body, index, scale) {
   const thickness = RULE * scale;
   const top = Math.max(body.height, 600 * scale) + 130 * scale + thickness;
   const sign = grown('√', ROOT_SIZES, top + Math.max(body.depth, 60 * scale) + 40 * scale, scale);
-  const left = index ? Math.max(0, index.width - 0.5 * sign.width) : 0;
+  const left = index ? Math.max(0, index.width - 0.42 * sign.width) : 0;
   const start = left + sign.width - 40 * scale;
   const bar = rule(body.width + 90 * scale, thickness);
   const placed = [at(sign, left, top - sign.height), at(bar, start, top - thickness), at(body, start + 40 * scale)];
-  if (index) placed.push(at(index, left + 0.5 * sign.width - index.width, top - 0.38 * extent(sign)));
+  if (index) placed.push(at(index, left + 0.42 * sign.width - index.width, top - 0.36 * extent(sign)));
   return row([stack(placed), space(40 * scale)]);
 }
 

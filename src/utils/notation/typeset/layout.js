@@ -1,16 +1,16 @@
-// Lays a display tree out as a run of boxes. A box with a `penalty` is a gap where the line may break; lower is better.
+// Lays a display tree out as a run of boxes, with gaps where the line may break.
 import { FUNCTIONS } from '../../expr/functions.js';
 import { rowsOf } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { isFunctionPower, isNamedFunction } from '../display.js';
 import { CONSTANT_SIGNS, SIDE_SIGNS } from '../plain.js';
-import { glyph, hasGlyph, onAxis, row, space, word } from './boxes.js';
+import { at, glyph, hasGlyph, onAxis, row, space, stack, word } from './boxes.js';
 import { delimiter, fraction, grid, overlined, radical, reach, scripts, withLimits } from './constructs.js';
-
-export const PENALTY = { forced: -1, list: 0, relation: 1, sum: 2, product: 4, bracket: 3 };
+import { PENALTY, paragraph } from './lines.js';
 
 const SCALES = [1, 0.72, 0.58];
 const [THIN, MEDIUM, THICK, WIDE] = [167, 222, 278, 700];
+const FRACTION_SHARE = 1.1;
 const POSTFIXES = { degrees: '°', percent: '%', factorial: '!' };
 
 /** `level` counts how deep in scripts a style is, and `roomy` is TeX's display style. */
@@ -94,13 +94,10 @@ function quotient([top, bottom], style) {
   // A stacked fraction in an exponent is too small to read on a phone.
   if (style.level > 0 && top.args.length === 0 && bottom.args.length === 0)
     return [box(top, style), glyph('/', style.scale), box(bottom, style)];
-  return [
-    stacked(
-      (inner) => box(top, inner),
-      (inner) => box(bottom, inner),
-      style,
-    ),
-  ];
+  // The parts of a displayed fraction break too, since a long numerator would otherwise have to scroll.
+  const part = (node) => (inner) =>
+    style.maxWidth ? paragraph(layout(node, inner), style.maxWidth * FRACTION_SHARE) : box(node, inner);
+  return [stacked(part(top), part(bottom), style)];
 }
 
 function derivative({ args, variable, order }, style) {
@@ -202,8 +199,11 @@ function unmarked(node, style) {
       ]);
     case 'overline':
       return [overlined(box(a, style), scale)];
-    case 'prime':
-      return [...layout(a, style), word('′'.repeat(node.order), scale)];
+    case 'prime': {
+      const base = layout(a, style);
+      const lift = Math.max(0, base[base.length - 1].height - 720 * scale);
+      return [...base, stack([at(word('′'.repeat(node.order), scale), 0, lift)])];
+    }
     case 'differential':
       return [letter('d', scale), letter(node.variable, scale)];
     case 'derivative':

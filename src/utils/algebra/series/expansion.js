@@ -16,7 +16,8 @@ const over = (name) => (u) => W.div(ONE, W.fn(name, u));
 const quotient = (top, bottom) => (u) => W.div(W.fn(top, u), W.fn(bottom, u));
 const halfOf = (combine) => (u) => W.div(combine(W.pow(W.E, u), W.pow(W.E, W.neg(u))), TWO);
 
-const IDENTITIES = {
+/** Functions in terms of sin, cos, atan, ln and powers. */
+export const IDENTITIES = {
   tan: quotient('sin', 'cos'),
   cot: quotient('cos', 'sin'),
   sec: over('cos'),

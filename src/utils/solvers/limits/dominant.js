@@ -35,7 +35,8 @@ function createSplitter(goal) {
   }
 
   function ofRoot(root, exponent) {
-    const inner = root.args[0].type === 'add' && ofSum(root.args[0]);
+    const { number, scale: innerScale, rest, taken } = ofProduct(factorsOf(root.args[0]));
+    const inner = taken.length > 0 && { scale: innerScale, bracket: joined(number, rest) };
     if (!inner || (exponent.value.d % 2 === 0 && approach.signOf(toWritten(inner.scale)) !== 1)) return undefined;
     const size = C.pow(inner.scale, exponent);
     const sign = approach.signOf(W.sym(approach.variable));

@@ -38,7 +38,7 @@ export function cancelStep(d, factors, approach) {
 
 export function factorAndCancel(goal) {
   const { tree, approach, found } = goal;
-  if (!isProductForm(found)) return undefined;
+  if (!isProductForm(found) && found.kind !== 'sides') return undefined;
   const d = approach.derive(tree);
   let factors = factorsOf(tree);
   const polynomials = new Map();

@@ -36,7 +36,7 @@ export function formSteps(goal) {
   if (pieces.length === 0) return [];
   const reasons = d.aside();
   const isPlainPole = ({ law, parts }) => law === 'overZero' && parts.every(isContinuous);
-  for (const piece of pieces) if (!isPlainPole(piece)) notePart(reasons, piece, goal);
+  for (const piece of pieces) if (goal.isFirst && !isPlainPole(piece)) notePart(reasons, piece, goal);
   const line = W.lines(...pieces.map((piece) => approach.equation(piece.node, piece)));
   return d.note('limit.form', { form: FORMS[found.form] }, line, { ...ABOUT_LIMITS, substeps: reasons.steps }).steps;
 }

@@ -1,16 +1,18 @@
 // Identities that turn an indeterminate form into one that another technique can take.
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
+import { IDENTITIES } from '../../algebra/series/expansion.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
 import { toWritten } from '../../algebra/toWritten.js';
 import { collect, countNodes, mentions, replace, rewrite } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { isProductForm } from './form.js';
 import { wavesIn } from './oscillation.js';
-import { isInfinite } from './outcome.js';
+import { isInfinite, isNonZero } from './outcome.js';
 import { cancel, factorsOf, productOf, termsOf } from './product.js';
+import { eachSide } from './sides.js';
 
-const IN_SINES = { tan: ['sin', 'cos'], cot: ['cos', 'sin'], sec: [undefined, 'cos'], csc: [undefined, 'sin'] };
+const DEFINED_BY_OTHERS = new Set(['tan', 'cot', 'sec', 'csc', 'sinh', 'cosh']);
 const [A, B, N, TWO] = [W.sym('a'), W.sym('b'), W.sym('n'), W.num(2)];
 const ln = (tree) => W.fn('ln', tree);
 const squared = (name, angle) => W.pow(W.fn(name, angle), TWO);
@@ -23,18 +25,18 @@ const PYTHAGORAS = W.eq(W.add(squared('sin', A), squared('cos', A)), W.num(1));
 const applied = (goal, identity, next) =>
   goal.carryOn(goal.approach.derive(goal.tree).step('limit.identity', { identity }, goal.approach.limit(next)));
 
-/** A tangent or its kin at a pole hides a quotient. */
-export function toSines(goal) {
-  const poles = termsOf(goal.tree)
+/** A tangent at a pole hides a quotient, and a growing sinh an exponential. */
+export function toDefinitions(goal) {
+  const calls = termsOf(goal.tree)
     .flatMap((term) => factorsOf(term))
     .map(({ base }) => base)
-    .filter((base) => IN_SINES[base.name] && isInfinite(goal.tendencyOf(base)));
-  if (poles.length === 0) return undefined;
-  const quotient = ({ name, args }) => W.div(...IN_SINES[name].map((part) => (part ? W.fn(part, args[0]) : W.num(1))));
-  const inSines = (term) =>
-    productOf(factorsOf(rewrite(term, (node) => (poles.includes(node) ? quotient(node) : undefined))));
-  const identities = W.list(...poles.map((pole) => W.eq(pole, quotient(pole))));
-  return applied(goal, identities, W.add(...termsOf(goal.tree).map(inSines)));
+    .filter((base) => DEFINED_BY_OTHERS.has(base.name) && isInfinite(goal.tendencyOf(base)));
+  if (calls.length === 0) return undefined;
+  const definition = ({ name, args }) => IDENTITIES[name](args[0]);
+  const rewritten = (term) =>
+    productOf(factorsOf(rewrite(term, (node) => (calls.includes(node) ? definition(node) : undefined))));
+  const identities = W.list(...calls.map((call) => W.eq(call, definition(call))));
+  return applied(goal, identities, W.add(...termsOf(goal.tree).map(rewritten)));
 }
 
 export function joinLogarithms(goal) {
@@ -75,6 +77,24 @@ export function sharedExponent(goal) {
   const joined = { base: W.pow(productOf(cancel(bases).factors), toWritten(exponents[0])), power: 1 };
   const identity = SHARED_EXPONENT[bases.some(({ power }) => power < 0) ? 1 : 0];
   return applied(goal, identity, productOf([...factors.filter((factor) => !powers.includes(factor)), joined]));
+}
+
+/** L'Hôpital's rule goes round in circles on a root that tends to 0 or ∞, so the rest joins it under the sign. */
+export function underOneRoot(goal) {
+  const { tree, approach, found } = goal;
+  const factors = isProductForm(found) ? factorsOf(tree) : [];
+  const isOpenRoot = ({ base }) =>
+    base.name === 'sqrt' && base.args[0].type !== 'sym' && !isNonZero(goal.tendencyOf(base));
+  if (!factors.some(isOpenRoot)) return undefined;
+  const sign = approach.signOf(tree);
+  if (!sign) return eachSide(goal);
+  const squares = factors.flatMap(({ base, power }) =>
+    base.name === 'sqrt' ? factorsOf(base.args[0], power) : factorsOf(base, 2 * power),
+  );
+  const signed = (root) => (sign > 0 ? root : W.neg(root));
+  const rule = W.eq(A, signed(W.sqrt(W.pow(A, TWO))));
+  const identity = W.list(rule, W.relation(A, sign > 0 ? '>' : '<', W.num(0)));
+  return applied(goal, identity, signed(W.sqrt(productOf(cancel(squares).factors))));
 }
 
 export function pythagoras(goal) {

@@ -16,7 +16,8 @@ import {
   pythagoras,
   sharedExponent,
   splitLogarithm,
-  toSines,
+  toDefinitions,
+  underOneRoot,
 } from './identities.js';
 import { byLaws } from './laws.js';
 import { lHopital } from './lhopital.js';
@@ -33,26 +34,24 @@ import { opposite, tendency } from './tendency.js';
 const MAX_DEPTH = 16;
 // Past this many steps, the techniques further down are tried for a shorter way.
 const COMFORTABLE_LENGTH = 10;
-const SHORTER_WAY_BUDGET = 8000;
+const SHORTER_WAY_BUDGET = 4000;
 // Series are met last at school, so they must save this many steps to be chosen.
-const SERIES_HANDICAP = 6;
+const SERIES_HANDICAP = 7;
 
 const nearAPoint = (technique) => (goal) => (goal.approach.isInfinite ? undefined : technique(goal));
 const farOut = (technique) => (goal) => (goal.approach.isInfinite ? technique(goal) : undefined);
 
 // Where one of these applies, nothing further down could do better.
-const FIRST = [byLaws, differingSides, dropBars, factorAndCancel, collectTerms, squeeze];
+const FIRST = [byLaws, factorAndCancel, differingSides, dropBars, collectTerms, squeeze, sharedExponent, takeLogarithm];
 const ALGEBRA = [
   joinLogarithms,
-  sharedExponent,
   conjugate,
   decisiveDominantTerm,
-  toSines,
+  toDefinitions,
   standardLimits,
   nearAPoint(combineFractions),
-  takeLogarithm,
 ];
-const WITH_LHOPITAL = [...ALGEBRA, standardLimitsFirst, lHopital, dominantTerm, farOut(combineFractions)];
+const WITH_LHOPITAL = [...ALGEBRA, underOneRoot, standardLimitsFirst, lHopital, dominantTerm, farOut(combineFractions)];
 const LAST_RESORTS = [pythagoras, differenceToProduct, oscillation, ratesOfGrowth, shortSeries, splitLogarithm];
 // How far a goal may reach. A technique that only pays off if the rest is easy passes on a shorter ladder.
 const LADDERS = {
@@ -105,7 +104,8 @@ function createGoal(tree, context) {
 }
 
 const lengthOf = ({ steps }) =>
-  steps.length + (steps.some(({ rule }) => rule === 'limit.series.replace') ? SERIES_HANDICAP : 0);
+  steps.length +
+  (steps.some(({ rule }) => rule === 'limit.series.replace' || rule === 'limit.growth') ? SERIES_HANDICAP : 0);
 
 function climb(goal) {
   let best;
@@ -113,7 +113,7 @@ function climb(goal) {
     const attempt = () => ifDefined(() => technique(goal));
     const solved = best ? withinBudget(SHORTER_WAY_BUDGET, attempt) : attempt();
     if (solved && (!best || lengthOf(solved) < lengthOf(best) - 1)) best = solved;
-    if (best && (FIRST.includes(technique) || lengthOf(best) <= COMFORTABLE_LENGTH)) break;
+    if (best && (FIRST.includes(technique) || goal.uses > 0 || lengthOf(best) <= COMFORTABLE_LENGTH)) break;
   }
   return best ?? (goal.reach === 'all' ? eachSide(goal) : undefined);
 }

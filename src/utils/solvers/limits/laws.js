@@ -105,12 +105,13 @@ function substituted(tree, { variable, point }) {
 
 function replaceParts(d, found, goal) {
   const { approach } = goal;
-  const pieces = outermostSpecial(found);
+  const all = outermostSpecial(found);
+  const pieces = all.filter((piece) => all.find(({ node }) => sameTree(node, piece.node)) === piece);
   const equations = pieces.filter(isVanishingFraction).map((piece) => approach.equation(piece.node, piece));
   if (equations.length) d.note('limit.law.vanishing', {}, W.lines(...equations), ABOUT_LIMITS);
   for (const piece of pieces.filter((each) => !isVanishingFraction(each)))
     (isEvident(piece) ? noteLaw : notePart)(d, piece, goal);
-  const replaced = rewrite(found.node, (node) => pieces.filter((piece) => piece.node === node).map(outcomeTree)[0]);
+  const replaced = rewrite(found.node, (node) => all.filter((piece) => piece.node === node).map(outcomeTree)[0]);
   d.step('limit.law.parts', {}, substituted(replaced, approach));
 }
 

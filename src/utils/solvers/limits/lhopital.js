@@ -54,7 +54,9 @@ function quotients(goal) {
   const suitsTop = (row) => {
     const tree = productOf(row);
     if (some(tree, (node) => SIMPLER_WHEN_DIFFERENTIATED.test(node.name))) return 2;
-    return row.some(({ base }) => base.type === 'pow' && base.args[0].name === 'e') ? -1 : -below(row).length / 4;
+    return row.some(({ base }) => base.type === 'pow' && base.args[0].name === 'e' && !hasFraction(base))
+      ? -1
+      : -below(row).length / 4;
   };
   const choices = [
     [shrinking, growing],

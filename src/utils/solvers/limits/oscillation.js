@@ -38,7 +38,7 @@ export function oscillation(goal) {
     });
     const value = ifDefined(() => toWritten(toCanonical(frozen)));
     const solved = value && goal.solve(value);
-    return solved && hasValue(solved.outcome) ? { phase, value, ...solved } : undefined;
+    return solved && hasValue(solved.outcome) ? { phase, frozen, value, ...solved } : undefined;
   }
 
   let first;
@@ -47,14 +47,15 @@ export function oscillation(goal) {
     first ??= path;
     if (!path || sameOutcome(first.outcome, path.outcome)) continue;
     const d = approach.derive(tree);
-    for (const { phase, value, outcome, steps } of [first, path]) {
+    for (const { phase, frozen, value, outcome, steps } of [first, path]) {
       const turns = W.mul(W.num(2), W.PI, W.sym(approach.variable === 'n' ? 'k' : 'n'));
       const where = W.eq(angle, C.isZero(phase) ? turns : W.add(toWritten(phase), turns));
-      const substeps = mentions(value, approach.variable) ? steps : [];
-      d.note('limit.oscillation.along', { where, value }, approach.equation(value, outcome), {
-        ...ABOUT_LIMITS,
-        substeps,
-      });
+      if (mentions(value, approach.variable))
+        d.note('limit.oscillation.along', { where, value }, approach.equation(value, outcome), {
+          ...ABOUT_LIMITS,
+          substeps: steps,
+        });
+      else d.note('limit.oscillation.along', { where, value }, W.eq(frozen, value));
     }
     d.note('limit.oscillation.conclude', { first: outcomeTree(first.outcome), second: outcomeTree(path.outcome) });
     return { outcome: { kind: 'none', why: 'oscillates' }, steps: d.steps, method: 'oscillation' };

@@ -32,7 +32,8 @@ function expandAt(base, approach, place) {
     const [lead] = expand(base).terms;
     if (!lead) throw UNDECIDED;
     const write = termWriter(approach, place, M);
-    const pieces = termsOf(base).flatMap((term) => {
+    const pieces = termsOf(base).flatMap((signed) => {
+      const term = signed.type === 'neg' ? signed.args[0] : signed;
       const { terms, error } = expand(term);
       const shown = terms.filter(({ m }, i) => i === 0 || M.compare(m, lead.m) >= 0);
       const isWhole = !error && shown.length === terms.length;

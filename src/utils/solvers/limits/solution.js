@@ -45,7 +45,14 @@ function picture(tree, outcome, approach) {
     limit: shown(outcome?.[direction < 0 ? 'left' : 'right'] ?? outcome),
   }));
   const { tree: pointTree, approx } = approach.point;
-  return { kind: 'limit', tree, variable: approach.variable, point: { tree: pointTree, approx }, ends };
+  return {
+    kind: 'limit',
+    tree,
+    variable: approach.variable,
+    point: { tree: pointTree, approx },
+    ends,
+    why: outcome?.why,
+  };
 }
 
 export function limitSolution(tree, variable, point, side) {

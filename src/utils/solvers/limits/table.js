@@ -2,11 +2,11 @@
 import * as Q from '../../number/rational.js';
 import { terminatingDecimal } from '../../number/rounding.js';
 import * as C from '../../algebra/canonical.js';
-import { measure } from '../../expr/measure.js';
+
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
+import { trustedValue, writeTrusted } from '../../numeric/trustedValue.js';
 
-const DECIMALS = 5;
 // The reciprocals of the distances from the point. The gentler rows serve where doubles overflow or cancel.
 const LADDERS = [
   [10, 100, 1000, 10000],
@@ -22,15 +22,6 @@ function inputAt({ point, isInfinite }, direction, closeness) {
   return isDecimal ? W.exactDecimal(Q.add(point.exact.value, gap)) : W.add(point.tree, W.exactDecimal(gap));
 }
 
-/** The value, NaN where there is none, or undefined where not all the digits shown could be trusted. */
-function trustedValue(tree, variable, input) {
-  const { value, error, doubtful } = measure(tree, undefined, NaN, { [variable]: input });
-  if (doubtful) return undefined;
-  if (Math.abs(value) <= error && error < 1e-14) return 0;
-  const lastDigit = 10 ** -DECIMALS * (Math.abs(value) < 1e15 ? Math.min(1, Math.abs(value)) : Math.abs(value));
-  return Number.isNaN(value) || error <= lastDigit / 2 || error <= 4e-15 * Math.abs(value) ? value : undefined;
-}
-
 function rowsFor(tree, approach, directions, ladder) {
   const rows = [];
   for (const closeness of ladder) {
@@ -43,12 +34,7 @@ function rowsFor(tree, approach, directions, ladder) {
   return rows;
 }
 
-function cell(value) {
-  if (Number.isNaN(value)) return msg('limit.table.undefined');
-  const decimals =
-    Math.abs(value) < 1e15 ? Math.min(DECIMALS, Math.max(0, 8 - Math.floor(Math.log10(Math.abs(value))))) : 3;
-  return W.rounded(value, { decimals });
-}
+const cell = (value) => (Number.isNaN(value) ? msg('limit.table.undefined') : writeTrusted(value));
 
 /** {table, nearest}, with the last row's value by direction; undefined if no value can be trusted. */
 export function valueTable(tree, approach) {

@@ -38,11 +38,7 @@ export const equationsCalculators = [
     fields: [typedField(), methodField((method, { equation }) => Boolean(equation) && methodSuits(method, equation))],
     problem: ({ equation }) => equation.tree,
     solve: ({ equation, method }) => solveTyped(equation, method),
-    examples: [
-      { equation: '4(x - 2) = x + 7' },
-      { equation: 'x^2 - 4x = 7' },
-      { equation: '2/(x - 1) + 1 = 6/(x + 1)' },
-    ],
+    examples: [{ equation: '4(x - 2) = x + 7' }, { equation: 'x^2 - 4x = 7' }, { equation: '3/(x - 2) + 1 = 10/x' }],
   },
   {
     key: 'equations/linear',

@@ -54,8 +54,8 @@ function noteVertex(work, write, coefficients) {
   work
     .define(H.name, exact[0])
     .note('equations.vertex', { axis: W.eq(X, axis(LETTERS, W.mul)), point: W.tuple(H, K) }, working);
-  const shown = W.tuple(across, height);
-  return isPlain || write.decimals ? shown : W.eq(shown, W.tuple(...decimal));
+  if (isPlain) return W.tuple(...exact);
+  return W.eq(W.tuple(...(write.decimals ? [H, K] : exact)), W.tuple(...decimal));
 }
 
 function parabolaRows(work, write, coefficients) {
@@ -89,6 +89,7 @@ function solve(fields, methodName) {
     warnings: fields.length === 3 && !isQuadratic ? [msg('equations.result.solvedAsLinear')] : [],
     viz: {
       kind: 'quadratic',
+      curve: W.eq(W.sym('y'), write.polynomial(coefficients)),
       coefficients: fields.map(({ approx }) => approx).reverse(),
       discriminant: isQuadratic ? C.toNumber(discriminantOf(coefficients)) : undefined,
       roots: realValues(answer.roots),

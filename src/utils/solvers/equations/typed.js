@@ -66,19 +66,19 @@ function solve(equation, methodName) {
   if (reduced.steps.length + work.steps.length === 0) noteAlreadySolved(work, equation.tree);
 
   const { text, formula } = method.explain(x);
-  const [left, right] = equation.tree.args;
+  const solution = conclude(equation.tree, x, { ...answer, conditions: exclusions?.conditions });
   return {
-    ...conclude(equation.tree, x, { ...answer, conditions: exclusions?.conditions }),
+    ...solution,
     method: { text: exclusions ? msg('equations.method.rational', { next: text }) : text, formula },
     steps: [...reduced.steps, ...work.steps],
     viz: {
       kind: 'bothSides',
-      left,
-      right,
+      sides: equation.tree.args,
       variable: x.name,
       roots: realValues(answer.roots),
+      complexRoots: answer.roots.map(({ approx }) => approx).filter(([, im]) => im !== 0),
       excluded: exclusions?.values ?? [],
-      isIdentity: answer.outcome === 'all',
+      everywhere: answer.outcome === 'all' ? solution.results[0].text : undefined,
     },
   };
 }

@@ -27,7 +27,11 @@ function massesTowards(tree, variable, end, oscillates) {
       const isLost = distance < 1e-11 * Math.abs(x) || !Number.isFinite(value) || !(error <= 1e-3 * Math.abs(value));
       return isLost || (doubtful && value !== 0)
         ? undefined
-        : { depth, mass: value * distance, doubt: error / Math.abs(value) || 0 };
+        : {
+            depth,
+            mass: value * distance,
+            doubt: (error / Math.abs(value) || 0) + (Number.EPSILON * Math.abs(x)) / distance,
+          };
     });
     if (samples.includes(undefined)) break;
     masses.push(samples.reduce((a, b) => (Math.abs(b.mass) > Math.abs(a.mass) ? b : a)));

@@ -1,4 +1,7 @@
 // Checks lines that hold definite integrals by quadrature, which knows nothing of antiderivatives.
+import { ifDefined } from '../../number/budget.js';
+import { toCanonical } from '../../algebra/toCanonical.js';
+import { toWritten } from '../../algebra/toWritten.js';
 import { evaluateConstant } from '../../expr/compile.js';
 import { measure } from '../../expr/measure.js';
 import { collect, plugIn, replace, rewrite, sameHead, sameTree, some } from '../../expr/traverse.js';
@@ -31,6 +34,13 @@ function withIntegralsWorked(line) {
   return { line: worked, size };
 }
 
+/** At an edge of a domain, as in √(2 − (√2)²), only exact arithmetic can tell that there is a value. */
+function measureExactly(line) {
+  const measured = measure(line);
+  const exact = measured.doubtful && ifDefined(() => toCanonical(line));
+  return exact ? measure(toWritten(exact)) : measured;
+}
+
 function sameValue(first, second) {
   const lines = [first, second].map(asImproper);
   if (sameTree(...lines)) return true;
@@ -38,7 +48,7 @@ function sameValue(first, second) {
   if (!a || !b) return undefined;
   if (a === DIVERGES || b === DIVERGES) return a === b;
   if (some(a.line, isLimit) || some(b.line, isLimit)) return sameLimit({ before: a.line, after: b.line });
-  const [p, q] = [a, b].map(({ line }) => measure(line));
+  const [p, q] = [a, b].map(({ line }) => measureExactly(line));
   if (p.doubtful || q.doubtful) return undefined;
   return Math.abs(p.value - q.value) <= TOLERANCE * (a.size + b.size) + 16 * (p.error + q.error);
 }

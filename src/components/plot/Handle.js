@@ -23,7 +23,7 @@ export function Knob({ color }) {
 
 /**
  * A point at (x, y) that stands for one `value` (x by default) between `min` and `max`. It goes in a Plot's `handles`.
- * A drag, an arrow key and a screen reader's swipe all call `onChange(value)`, and `onRelease()` when they end.
+ * A drag, an arrow key and a screen reader's swipe all call `onChange(value)`, and `onRelease(value)` when they end.
  * `valueAt({x, y}, frame)` turns the dragged point into a value; by default that is x, snapped to a numeric `step`.
  * See `adjustable` for `label`, `valueText` and `step`. A point outside the view is held at its edge.
  */
@@ -37,7 +37,9 @@ export function Handle({ x, y, value = x, valueAt, color, testID, ...control }) 
     const point = { x: frame.fromX(pixelX), y: frame.fromY(pixelY) };
     const wanted = valueAt ? valueAt(point, frame) : typeof step === 'number' ? snapTo(point.x, step) : point.x;
     const allowed = clamp(wanted, min, max);
-    if (allowed !== value && !Number.isNaN(allowed)) onChange(allowed);
+    if (Number.isNaN(allowed)) return value;
+    if (allowed !== value) onChange(allowed);
+    return allowed;
   }
 
   return (

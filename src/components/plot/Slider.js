@@ -13,7 +13,7 @@ const END_ROOM = TOUCH_TARGET / 2;
 /**
  * A track for a `value` from `min` to `max` in multiples of `step`. `label` names it for a screen reader.
  * `caption` is what is seen: a string above the track (the label by default), or a written tree such as a = 2 beside it.
- * `valueText` is the spoken value, and is also shown after a string caption. Calls `onChange(value)` and `onRelease()`.
+ * `valueText` is the spoken value, and is also shown after a string caption. Calls `onChange(value)` and `onRelease(value)`.
  */
 export function Slider({ caption, color, testID, ...control }) {
   const { colors, fontScale } = useTheme();
@@ -26,6 +26,7 @@ export function Slider({ caption, color, testID, ...control }) {
   function slideTo(x) {
     const wanted = clamp(snapTo(min + ((x - END_ROOM) / length) * (max - min), step), min, max);
     if (wanted !== value) onChange(wanted);
+    return wanted;
   }
 
   const track = (

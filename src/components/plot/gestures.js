@@ -26,25 +26,39 @@ function Area({ gesture, scrolls, ...props }) {
   );
 }
 
-function freeDrag(grab, drag, release, setDragging) {
-  let start;
-  return pan()
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin(({ absoluteX, absoluteY }) => {
-      start = { absoluteX, absoluteY, ...grab() };
+/** Reports a pan to `follow`, and then gives `release` what that last returned. */
+function reporting(gesture, follow, release, setDragging) {
+  let last;
+  return gesture
+    .onStart(() => {
+      last = undefined;
+      setDragging(true);
     })
-    .onStart(() => setDragging(true))
-    .onUpdate(({ absoluteX, absoluteY }) =>
-      drag(start.x + absoluteX - start.absoluteX, start.y + absoluteY - start.absoluteY),
-    )
+    .onUpdate((event) => {
+      last = follow(event);
+    })
     .onEnd(() => {
       setDragging(false);
-      release();
+      if (last !== undefined) release(last);
     });
 }
 
-/** A view centred on the pixel (x, y) that is dragged any way. `onDrag(x, y)` gets where its centre should now be. */
+function freeDrag(grab, drag, release, setDragging) {
+  let offset;
+  const gesture = pan()
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(({ absoluteX, absoluteY }) => {
+      const { x, y } = grab();
+      offset = { x: x - absoluteX, y: y - absoluteY };
+    });
+  return reporting(gesture, (at) => drag(at.absoluteX + offset.x, at.absoluteY + offset.y), release, setDragging);
+}
+
+/**
+ * A view centred on the pixel (x, y) that is dragged any way. `onDrag(x, y)` gets where its centre should now be,
+ * and `onRelease` gets what that last returned.
+ */
 export function DragArea({ x, y, onDrag, onRelease, ...props }) {
   const setDragging = useContext(DraggingContext);
   const grab = useLatest(() => ({ x, y }));
@@ -54,26 +68,19 @@ export function DragArea({ x, y, onDrag, onRelease, ...props }) {
   return <Area gesture={gesture} {...props} />;
 }
 
-/** A view that is tapped or dragged sideways. `onPoint(x, y)` gets the pixel under the finger. */
+/** The same for a view that is tapped or dragged sideways, where `onPoint(x, y)` gets the pixel under the finger. */
 export function ScrubArea({ onPoint, onRelease, ...props }) {
   const setDragging = useContext(DraggingContext);
   const point = useLatest(onPoint);
   const release = useLatest(onRelease);
   const gesture = useMemo(() => {
-    const scrub = pan()
+    const sideways = pan()
       .activeOffsetX([-SLOP, SLOP])
-      .failOffsetY([-2 * SLOP, 2 * SLOP])
-      .onStart(() => setDragging(true))
-      .onUpdate(({ x, y }) => point(x, y))
-      .onEnd(() => {
-        setDragging(false);
-        release();
-      });
-    const jump = tap((x, y) => {
-      point(x, y);
-      release();
-    });
-    return Gesture.Race(scrub, jump);
+      .failOffsetY([-2 * SLOP, 2 * SLOP]);
+    return Gesture.Race(
+      reporting(sideways, ({ x, y }) => point(x, y), release, setDragging),
+      tap((x, y) => release(point(x, y))),
+    );
   }, [point, release, setDragging]);
   return <Area gesture={gesture} scrolls {...props} />;
 }

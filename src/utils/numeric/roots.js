@@ -9,9 +9,15 @@ import { zeroSearch } from './zeroSearch.js';
 export function searchRoots(tree, variable, from, to) {
   const search = zeroSearch(variable, from, to);
   const singular = search.singular(tree);
+  let next = 0;
+  // A root that is also a singular point is judged there, since that point was found from the simpler expression.
+  function judgedAt(x) {
+    while (singular[next] < x && !samePoint(singular[next], x)) next++;
+    return samePoint(singular[next], x) ? singular[next] : x;
+  }
   const roots = search
     .candidates(tree)
-    .map((x) => singular.find((point) => samePoint(point, x)) ?? x)
+    .map(judgedAt)
     .filter((x) => valueNear(tree, variable, x) === 0);
   return { roots, complete: search.isComplete() };
 }

@@ -1,4 +1,5 @@
 // Where to look for sign changes. The points follow the expression, so the zeros found do not depend on the view.
+import { spend } from '../number/budget.js';
 import { compile } from '../expr/compile.js';
 import { collect, mentions } from '../expr/traverse.js';
 import { ascending } from './signChanges.js';
@@ -8,7 +9,7 @@ const EVEN_CELLS = 96;
 const LARGEST_PHASE_STEP = 1;
 // Homework happens near the origin, however wide the view.
 const NEAR_ORIGIN = Array.from({ length: 60 }, (_, i) => 0.0013 * 1.6 ** i).flatMap((x) => [x, -x]);
-const APPROACH = [1e-2, 1e-3, 1e-4, 1e-6, 1e-8, 1e-11, 1e-14, 1e-100];
+const APPROACH = [0.3, 0.1, 1e-2, 1e-4, 1e-8, 1e-12, 1e-100];
 
 /** The angles inside the tree's trigonometric functions, as functions of the variable. */
 export const phasesOf = (tree, variable) =>
@@ -26,24 +27,36 @@ export function baseGrid(from, to) {
 export function gridBetween(base, left, right) {
   const reach = Math.min(right - left, base[base.length - 1] - base[0]);
   const closingIn = (end, direction) =>
-    [0.5, 0.3, 0.1, ...APPROACH]
-      .map((share) => end + direction * share * reach)
-      .filter((x) => Math.abs(x - end) > 1e-13 * Math.abs(end) && x > base[0] && x < base[base.length - 1]);
+    APPROACH.map((share) => end + direction * share * reach).filter(
+      (x) => Math.abs(x - end) > 1e-14 * Math.abs(end) && x > base[0] && x < base[base.length - 1],
+    );
+  spend(base.length / 8);
   const inside = base.filter((x) => x > left && x < right);
   return ascending([...inside, ...closingIn(left, 1), ...closingIn(right, -1)]);
 }
 
 /** Halves cells until no wave can hide in one. Returns undefined if that takes more than `limit` points. */
 export function followWaves(grid, phases, limit) {
-  const isCoarse = (a, b) => phases.some((phase) => Math.abs(phase(b) - phase(a)) > LARGEST_PHASE_STEP);
-  const points = grid.slice(0, 1);
-  const ahead = grid.slice(1).reverse();
-  while (ahead.length > 0) {
-    if (points.length + ahead.length > limit) return undefined;
-    const last = points[points.length - 1];
-    const next = ahead[ahead.length - 1];
-    if (isCoarse(last, next)) ahead.push((last + next) / 2);
-    else points.push(ahead.pop());
+  let points = grid;
+  for (const phase of phases) {
+    spend(points.length / 2);
+    const angles = points.map(phase);
+    const turning = angles.reduce((sum, angle, i) => sum + (Math.abs(angle - angles[i - 1]) || 0), 0);
+    if (turning > limit * LARGEST_PHASE_STEP) return undefined;
+
+    const finer = points.slice(0, 1);
+    const fill = (a, atA, b, atB) => {
+      if (finer.length > limit) return;
+      const middle = (a + b) / 2;
+      if (Math.abs(atB - atA) > LARGEST_PHASE_STEP && middle > a && middle < b) {
+        spend();
+        const atMiddle = phase(middle);
+        fill(a, atA, middle, atMiddle);
+        fill(middle, atMiddle, b, atB);
+      } else finer.push(b);
+    };
+    for (let i = 1; i < points.length; i++) fill(points[i - 1], angles[i - 1], points[i], angles[i]);
+    points = finer;
   }
-  return points;
+  return points.length > limit ? undefined : points;
 }

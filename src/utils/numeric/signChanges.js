@@ -1,24 +1,47 @@
 // Zeros of a continuous function, from its values at given points.
 import { spend } from '../number/budget.js';
 
-const MAX_HALVINGS = 400;
+const MAX_STEPS = 800;
+const LOOP_COST = 0.25;
 // Rounding blurs a repeated root over a short stretch. A longer one is underflow, or a curve that hugs the axis.
 const WIDEST_BLUR = 0.1;
 
 export const samePoint = (a, b) => Math.abs(a - b) <= 1e-11 * Math.max(Math.abs(a), Math.abs(b));
-export const ascending = (points) => [...new Set(points)].sort((a, b) => a - b);
 
-/** The zero of f between two points where its signs differ. */
-function bisect(f, from, to) {
-  const startsPositive = f(from) > 0;
+/** Sorted, without repeats. A typed array sorts without calling back, which is much faster on Hermes. */
+export function ascending(points) {
+  const sorted = new Float64Array(points).sort();
+  const result = [];
+  for (let i = 0; i < sorted.length; i++) if (sorted[i] !== sorted[i - 1]) result.push(sorted[i] + 0);
+  return result;
+}
+
+/** The zero of f between two points where its signs differ. Secant steps (the Illinois rule) hasten the bisection. */
+function bisect(f, from, to, cost) {
   let low = from;
   let high = to;
-  for (let i = 0; i < MAX_HALVINGS; i++) {
-    const middle = low < 0 && high > 0 ? 0 : (low + high) / 2;
+  let atLow = f(low);
+  let atHigh = f(high);
+  let lastMoved = 0;
+  for (let i = 1; i <= MAX_STEPS; i++) {
+    spend(cost + LOOP_COST);
+    // Kept off the ends, so that once the secant has found the zero the next step closes the bracket.
+    const least = Number.EPSILON * Math.max(Math.abs(low), Math.abs(high));
+    const secant = Math.min(high - least, Math.max(low + least, low - (atLow * (high - low)) / (atHigh - atLow)));
+    const middle = low < 0 && high > 0 ? 0 : i % 4 && secant > low && secant < high ? secant : (low + high) / 2;
     const value = f(middle);
-    if (!value || middle === low || middle === high) return middle;
-    if (value > 0 === startsPositive) low = middle;
-    else high = middle;
+    if (!value || high - low <= 2 * Number.EPSILON * Math.abs(middle)) return middle;
+    if (value > 0 === atLow > 0) {
+      if (lastMoved < 0) atHigh /= 2;
+      low = middle;
+      atLow = value;
+      lastMoved = -1;
+    } else {
+      if (lastMoved > 0) atLow /= 2;
+      high = middle;
+      atHigh = value;
+      lastMoved = 1;
+    }
   }
   return low;
 }
@@ -37,7 +60,7 @@ function tidied(x, isZero) {
 export function signChanges({ f, isZero, cost }, grid, turns) {
   const xs = [];
   const signs = [];
-  spend(cost * (grid.length + turns.length));
+  spend((cost + LOOP_COST) * (grid.length + turns.length));
   for (const x of turns.length ? ascending([...grid, ...turns]) : grid) {
     const value = f(x);
     if (Number.isNaN(value)) continue;
@@ -54,8 +77,7 @@ export function signChanges({ f, isZero, cost }, grid, turns) {
     let first = isZeroAt(i) ? i : crosses && isZeroAt(i + 1) ? i + 1 : -1;
     if (first < 0) {
       if (!crosses) continue;
-      spend(cost * 50);
-      zeros.push(tidied(bisect(f, xs[i], xs[i + 1]), isZero));
+      zeros.push(tidied(bisect(f, xs[i], xs[i + 1], cost), isZero));
       continue;
     }
     for (i = first; isZeroAt(i + 1);) i++;

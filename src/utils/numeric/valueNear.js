@@ -1,17 +1,23 @@
 // A double only stands for a point such as √2 or π/2, so whatever vanishes there within rounding counts as exactly 0.
+import { spend } from '../number/budget.js';
 import { FUNCTIONS } from '../expr/functions.js';
 import { lower } from '../expr/lower.js';
 import { measure } from '../expr/measure.js';
 import { mapArgs } from '../expr/traverse.js';
 import * as W from '../expr/written.js';
 
+const MEASURE_COST = 6;
 const ZERO = W.num(0);
 const NO_VALUE = W.div(ZERO, ZERO);
 const POINT = W.sym('□');
 // Passing through a product gives the point a few roundings of error.
 const ROUNDED_POINT = W.mul(POINT, W.num(1));
 
-const measureNear = (tree, variable, x) => measure(tree, POINT.name, x, { [variable]: ROUNDED_POINT });
+function measureNear(tree, variable, x) {
+  spend(MEASURE_COST);
+  return measure(tree, POINT.name, x, { [variable]: ROUNDED_POINT });
+}
+
 const isNoise = ({ value, error }) => Number.isFinite(error) && Math.abs(value) <= 4 * error;
 
 /** Whether the tree's value at x cannot be told from 0. */

@@ -14,9 +14,11 @@ import { vanishes } from './valueNear.js';
 
 const FURTHEST = 1e9;
 const MAX_POINTS = 12000;
+const MAX_WAVE_ZEROS = 2000;
 const LARGEST_TO_DIFFERENTIATE = 150;
 const ZERO_WITH_ARGUMENT = new Set(['sqrt', 'cbrt', 'abs', 'asin', 'atan', 'sinh', 'tanh', 'asinh', 'atanh']);
 const NEVER_ZERO = new Set(['exp', 'sec', 'csc', 'acsc', 'acot', 'cosh', 'sech', 'csch', 'coth']);
+const FIRST_ZERO = { sin: 0, cos: 0.5 };
 const NUMERATOR = { tan: 'sin', cot: 'cos' };
 
 const distinct = (points) => ascending(points).filter((x, i, all) => i === 0 || !samePoint(x, all[i - 1]));
@@ -81,6 +83,22 @@ export function zeroSearch(variable, from, to) {
     return zerosAlong(curveOf(tree), grid, polynomialTurns(p, grid));
   }
 
+  /** sin(ax + b) and cos(ax + b), whose zeros are evenly spaced. Of too many, those nearest the origin. */
+  function waveZeros({ type, name, args }) {
+    const [b, a, ...higher] = (type === 'fn' && name in FIRST_ZERO && floatCoefficients(args[0], variable)) || [];
+    if (!a || higher.length > 0) return undefined;
+    const turnsAt = (x) => (a * x + b) / Math.PI - FIRST_ZERO[name];
+    const [least, most] = [turnsAt(low), turnsAt(high)].sort((p, q) => p - q);
+    const count = Math.min(Math.floor(most) - Math.ceil(least) + 1, MAX_WAVE_ZEROS);
+    if (!(count < MAX_WAVE_ZEROS)) complete = false;
+    const first = Math.max(
+      Math.ceil(least),
+      Math.min(Math.floor(most) - count + 1, Math.round(turnsAt(0) - count / 2)),
+    );
+    spend(2 * count || 0);
+    return Array.from({ length: count }, (_, i) => ((first + i + FIRST_ZERO[name]) * Math.PI - b) / a);
+  }
+
   function scannedZeros(tree) {
     const slopes = [];
     for (let last = tree; slopes.length < 2 && countNodes(last) < LARGEST_TO_DIFFERENTIATE;) {
@@ -95,8 +113,8 @@ export function zeroSearch(variable, from, to) {
     for (let i = 0; i <= breaks.length; i++) {
       const coarse = gridBetween(base, breaks[i - 1] ?? -Infinity, breaks[i] ?? Infinity);
       const fine = followWaves(coarse, phases, pointsLeft);
-      spend((fine?.length ?? pointsLeft) / 4);
-      pointsLeft -= fine?.length ?? pointsLeft / 2;
+      pointsLeft -= (fine ?? coarse).length;
+      if (!fine) pointsLeft /= 2;
       if (!fine) complete = false;
       if (pointsLeft < 1) break;
       const grid = fine ?? coarse;
@@ -116,7 +134,7 @@ export function zeroSearch(variable, from, to) {
     const parts = vanishingParts(tree);
     if (parts) return distinct(parts.flatMap(candidates));
     const p = floatCoefficients(tree, variable);
-    return inRange(p ? polynomialZeros(tree, p) : scannedZeros(tree));
+    return inRange(p ? polynomialZeros(tree, p) : (waveZeros(tree) ?? scannedZeros(tree)));
   });
 
   const singular = remembered((tree) => {

@@ -5,13 +5,13 @@ import { sampleCurve } from './sampleCurve.js';
 import { isInView } from './viewport.js';
 
 const BREAKS_BUDGET = 1500;
-const MOST_BREAKS = 60;
+const MOST_BREAKS = 120;
 const MOST_HOLES = 12;
 
-/** Where a written tree's curve must not be joined. If they are too many, the sampler's own test for jumps serves. */
+/** Where a written tree's curve must not be joined. Undefined if they are too many to find. */
 export function breaksOf(tree, variable, from, to) {
   const breaks = withinBudget(BREAKS_BUDGET, () => singularPoints(tree, variable, from, to));
-  return breaks?.length <= MOST_BREAKS ? breaks : [];
+  return breaks?.length <= MOST_BREAKS ? breaks : undefined;
 }
 
 /**
@@ -21,7 +21,7 @@ export function breaksOf(tree, variable, from, to) {
 export function curveModel({ f, tree, variable, from = -Infinity, to = Infinity }, frame) {
   const range = { from: Math.max(from, frame.view.xMin), to: Math.min(to, frame.view.xMax) };
   if (!(range.from < range.to)) return { lines: [], holes: [] };
-  const breaks = tree ? breaksOf(tree, variable, range.from, range.to) : [];
+  const breaks = tree && breaksOf(tree, variable, range.from, range.to);
   const { lines, ends } = sampleCurve(f, frame, { ...range, breaks });
   const seen = ends.filter(
     ([x, y], i) =>

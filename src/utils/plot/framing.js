@@ -2,20 +2,27 @@
 import { withinBudget } from '../number/budget.js';
 import { compile } from '../expr/compile.js';
 import { slopeOf } from '../expr/slope.js';
+import { plugIn } from '../expr/traverse.js';
+import { sym } from '../expr/written.js';
 import { findRoots } from '../numeric/roots.js';
 import { breaksOf } from './curveModel.js';
-import { viewAround } from './viewport.js';
+import { moveView, viewAround } from './viewport.js';
 
 const SEARCH_BUDGET = 3000;
 const NEAREST_LANDMARKS = 5;
 const SAMPLES = 60;
+const TALLEST = 1e300;
 
 /** The roots, turning points and singular points nearest to `centre`. */
 function landmarks(tree, variable, centre) {
   for (const reach of [12, 1000]) {
     const range = [centre - reach, centre + reach];
     const zeros = (of) => withinBudget(SEARCH_BUDGET, () => findRoots(of, variable, ...range)) ?? [];
-    const found = new Set([...zeros(tree), ...zeros(slopeOf(tree, variable)), ...breaksOf(tree, variable, ...range)]);
+    const found = new Set([
+      ...zeros(tree),
+      ...zeros(slopeOf(tree, variable)),
+      ...(breaksOf(tree, variable, ...range) ?? []),
+    ]);
     if (found.size > 0)
       return [...found].sort((a, b) => Math.abs(a - centre) - Math.abs(b - centre)).slice(0, NEAREST_LANDMARKS);
   }
@@ -53,5 +60,11 @@ export function frameFunctions(trees, variable, { xs = [], ys = [], xMin, xMax }
     const isSettled = (x) => Math.abs(f(x)) < 1e12 * Math.max(1, Math.abs(usual[0]), Math.abs(usual[1]));
     return [...usual, ...wanted.filter(isSettled).map(f)];
   });
-  return { ...viewAround([], [0, ...ys, ...heights]), ...across };
+  return { ...viewAround([], [0, ...ys, ...heights.filter((y) => Math.abs(y) < TALLEST)]), ...across };
+}
+
+/** A view of curves [{tree, variable}] within the limits of zooming. */
+export function frameCurves(curves) {
+  const trees = curves.map(({ tree, variable }) => plugIn(tree, variable, sym('x')));
+  return moveView(frameFunctions(trees, 'x'), {});
 }

@@ -15,12 +15,14 @@ const crisp = (pixel) => Math.floor(pixel) + 0.5;
 export function gridModel(frame, { x, y, locale, fontScale }) {
   const { view, box, toX, toY } = frame;
   const height = TICK_SIZE * fontScale;
-  const ticksFor = (kind, min, max, pixels, upright) =>
+  const ticksFor = (kind, min, max, pixels, options) =>
     kind === 'none' || kind === 'bare'
       ? NO_TICKS
-      : axisTicks(min, max, pixels / fontScale, { locale, upright, unit: UNITS.has(kind) ? kind : undefined });
-  const across = ticksFor(x, view.xMin, view.xMax, box.right - box.left, false);
-  const up = ticksFor(y, view.yMin, view.yMax, box.bottom - box.top, true);
+      : axisTicks(min, max, pixels / fontScale, { locale, ...options, unit: UNITS.has(kind) ? kind : undefined });
+  const across = ticksFor(x, view.xMin, view.xMax, box.right - box.left);
+  // Where units are equal both ways, the cells are squares.
+  const leastStep = x === y && Math.abs(frame.xScale / frame.yScale - 1) < 0.01 ? across.step : 0;
+  const up = ticksFor(y, view.yMin, view.yMax, box.bottom - box.top, { upright: true, leastStep });
 
   const vertical = (value) => `M${crisp(toX(value))} ${box.top}V${box.bottom}`;
   const horizontal = (value) => `M${box.left} ${crisp(toY(value))}H${box.right}`;

@@ -4,6 +4,7 @@ const CELL_PIXELS = 6;
 const MAX_DEPTH = 3;
 const FLAT_PIXELS = 0.25;
 const JUMP_PIXELS = 3;
+const JUMP_HALVINGS = 8;
 // Off centre, so that a wave in step with the cells cannot pass for a straight line.
 const SPLIT = 0.47;
 /** Lines are cut off this far outside the frame. */
@@ -11,10 +12,12 @@ export const OVERSHOOT = 8;
 
 /**
  * Samples f from `from` to `to` on a frame, never joining across `breaks`, its ascending singular points.
+ * Where those are not known, each steep step is tested for a jump.
  * Returns {lines, ends}. A line is a flat list of pixels x0, y0, x1, y1…, held within OVERSHOOT of the frame.
  * `ends` are the points [x, y] that the curve settles on beside a break.
  */
-export function sampleCurve(f, frame, { from = frame.view.xMin, to = frame.view.xMax, breaks = [] } = {}) {
+export function sampleCurve(f, frame, { from = frame.view.xMin, to = frame.view.xMax, breaks: known } = {}) {
+  const breaks = known ?? [];
   const { xScale, yScale } = frame;
   const [xOrigin, yOrigin] = [frame.toX(0), frame.toY(0)];
   const top = frame.box.top - OVERSHOOT;
@@ -48,7 +51,7 @@ export function sampleCurve(f, frame, { from = frame.view.xMin, to = frame.view.
     let ya = y0;
     let b = x1;
     let yb = y1;
-    for (let i = 0; i < 24; i++) {
+    for (let i = 0; i < JUMP_HALVINGS; i++) {
       if (Math.abs(yb - ya) < enough) return join(x0, y0, x1, y1);
       const x = (a + b) / 2;
       const y = height(x);
@@ -71,7 +74,7 @@ export function sampleCurve(f, frame, { from = frame.view.xMin, to = frame.view.
     if (gaps === 2 || (gaps === 1 && depth > 20)) line = null;
     else if (gaps === 0 && depth >= MAX_DEPTH) {
       const isSmall = Math.abs(y1 - y0) < JUMP_PIXELS || (y0 < top && y1 < top) || (y0 > bottom && y1 > bottom);
-      (isSmall ? join : joinUnlessJump)(x0, y0, x1, y1);
+      (known || isSmall ? join : joinUnlessJump)(x0, y0, x1, y1);
     } else {
       const x = x0 + SPLIT * (x1 - x0);
       const y = height(x);
@@ -91,6 +94,7 @@ export function sampleCurve(f, frame, { from = frame.view.xMin, to = frame.view.
   function beside(x, direction) {
     const nudge = (direction * 1e-3) / xScale;
     const y = height(x + nudge);
+    if (y < top || y > bottom) return y;
     if (Math.abs(y - height(x + 10 * nudge)) < 0.5) {
       ends.push([x, (yOrigin - y) / yScale]);
       return y;

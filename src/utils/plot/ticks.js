@@ -58,10 +58,11 @@ function spacedBy(size, min, max, { locale, unit }) {
 /**
  * Ticks for an axis `pixels` long, as {step, ticks: [{value, text}], minor: [value]}. `unit` may be 'pi', 'degrees'
  * or 'whole'. Unless the axis is `upright`, the ticks spread out until their texts fit side by side.
+ * The step is never below `leastStep`.
  */
-export function axisTicks(min, max, pixels, { upright, ...format } = {}) {
+export function axisTicks(min, max, pixels, { upright, leastStep = 0, ...format } = {}) {
   const perPixel = (max - min) / pixels;
-  let axis = spacedBy(40 * perPixel, min, max, format);
+  let axis = spacedBy(Math.max(leastStep, 40 * perPixel), min, max, format);
   const widest = Math.max(0, ...axis.ticks.map(({ text }) => text.length)) * TICK_CHARACTER_WIDTH + 14;
   if (!upright && axis.step < widest * perPixel) axis = spacedBy(widest * perPixel, min, max, format);
   const parts = format.unit || axis.step.toExponential()[0] !== '5' ? 2 : 5;

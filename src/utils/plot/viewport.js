@@ -19,6 +19,10 @@ export function withEqualUnits(view, width, height) {
   return scaleView(view, Math.max(1, stretch), Math.max(1, 1 / stretch));
 }
 
+/** The same, but by the height alone, so that the range of x stays as it was. */
+export const withEqualHeight = (view, width, height) =>
+  scaleView(view, 1, ((view.xMax - view.xMin) * height) / ((view.yMax - view.yMin) * width));
+
 /** `inset` keeps pixels at the sides free of the view, as for numbers outside the axes. */
 export function createFrame(view, width, height, { left = 0, right = 0, top = 0, bottom = 0 } = {}) {
   const xScale = (width - left - right) / (view.xMax - view.xMin);

@@ -6,36 +6,20 @@ import { msg } from '../../expr/message.js';
 import { countNodes, plugIn, sameTree, some } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { derive } from '../../steps/derivation.js';
-import { decimalOf, exactAndDecimal } from '../../steps/result.js';
+import { exactAndDecimal } from '../../steps/result.js';
+import { decimal, decimalLine, heightLetter, intercepted } from './decimals.js';
 import { slopeAt, valueAt } from './pointValues.js';
 
 const LARGEST_SHOWN_EXACTLY = 12;
 const F = W.sym('f');
-const Y = W.sym('y');
 
 const hasDecimals = (tree) => some(tree, (node) => node.type === 'num' && !Q.isInteger(node.value));
 const isShort = (tree) =>
   countNodes(tree) <= LARGEST_SHOWN_EXACTLY && !some(tree, (node) => node.type === 'num' && node.value.n > 1e6);
-const decimal = ({ exact, approx }) => (exact ? decimalOf(exact) : W.rounded(approx));
-const negated = ({ exact, approx }) => ({ exact: exact && C.neg(exact), approx: -approx });
-
-/** mx + c in decimals, without a zero term or a coefficient of 1. */
-function decimalLine(slope, intercept, variable) {
-  const term = (value, written) => (value.approx < 0 ? W.neg(written(negated(value))) : written(value));
-  const x = W.sym(variable);
-  const terms = [
-    slope.approx !== 0 && term(slope, (size) => (size.approx === 1 ? x : W.mul(decimal(size), x))),
-    intercept.approx !== 0 && term(intercept, decimal),
-  ].filter(Boolean);
-  return terms.length ? W.add(...terms) : W.num(0);
-}
 
 function interceptOf(value, slope, point) {
   const exact = value.exact && slope.exact && C.sub(value.exact, C.mul(slope.exact, point.exact));
-  const approx = exact ? C.toNumber(exact) : value.approx - slope.approx * point.approx;
-  return exact && C.isNum(exact)
-    ? { exact, approx }
-    : { exact, approx: Math.abs(approx) < 1e-13 * Math.abs(value.approx) ? 0 : approx };
+  return { exact, approx: exact ? C.toNumber(exact) : intercepted(point.approx, value.approx, slope.approx) };
 }
 
 /** `name` is the letter that the function goes by. */
@@ -49,7 +33,8 @@ export function evaluateAt({ expression, x: point, name = F }) {
   const working = derive(tree, { variable });
   const substitute = (key, formula, { args: [label, ...answers] }) => {
     const filled = plugIn(formula, variable, point.tree);
-    working.note(key, { at }, W.eq(label, ...(sameTree(filled, answers[0]) ? [] : [filled]), ...answers));
+    const sides = sameTree(filled, answers[0]) ? answers : [filled, ...answers];
+    working.note(key, { at }, W.eq(label, ...sides), sides.length > 1 ? {} : { claim: 'definition' });
   };
   const solution = (results, values, rest) => ({
     method: { text: msg('graph.evaluate.method') },
@@ -90,7 +75,7 @@ export function evaluateAt({ expression, x: point, name = F }) {
   const shown = (quantity) => (isNeat(quantity) ? toWritten(quantity.exact) : decimal(quantity));
   const rise = W.mul(shown(slope), W.sub(x, point.tree));
   const pointSlope = value.approx === 0 ? rise : W.add(rise, shown(value));
-  const dependent = variable === Y.name ? W.sym('z') : Y;
+  const dependent = heightLetter(variable);
   const tangent = W.eq(dependent, line);
   // The point-slope form would only add 0·x, 1·x or + 0 to these.
   const isPlain = [0, 1, -1].includes(slope.approx) || point.approx === 0;

@@ -18,16 +18,19 @@ const agree = (a, b) => Math.abs(a - b) <= 1e-7 * Math.max(Math.abs(a), Math.abs
 
 /** Gives {fault} where f has no value there ('undefined') or doubles cannot hold it ('imprecise'). */
 export function valueAt({ tree, variable }, point) {
-  const found = exactly(() => toCanonical(plugIn(tree, variable, point.tree)));
+  const filled = plugIn(tree, variable, point.tree);
+  const found = exactly(() => toCanonical(filled));
   if (!found) return { fault: 'undefined' };
   const { exact } = found;
   if (exact && C.isNum(exact)) return Number.isFinite(C.toNumber(exact)) ? { exact, approx: C.toNumber(exact) } : LOST;
 
   const approx = valueNear(tree, variable, point.approx);
-  const { error, doubtful } = measure(tree, variable, point.approx);
+  const { value, error, doubtful } = measure(filled, variable, NaN);
   if (!Number.isFinite(approx)) return doubtful ? LOST : { fault: 'undefined' };
-  const isSure = approx === 0 ? !doubtful && error < 1e-12 : error <= 1e-7 * Math.abs(approx);
-  return isSure ? { exact: approx === 0 ? undefined : exact, approx } : LOST;
+  const isAccurate = Math.abs(value - approx) + error <= (1e-7 * Math.abs(approx) || (doubtful ? -1 : 1e-12));
+  // On the edge of a domain, rounding may step outside it, so there the exact value vouches for the double.
+  const isOnEdge = Number.isNaN(value) && exact && approx !== 0 && agree(C.toNumber(exact), approx);
+  return isAccurate || isOnEdge ? { exact: approx === 0 ? undefined : exact, approx } : LOST;
 }
 
 /** At a point where f has a value. `derivative` comes with an exact slope; `fault` says why there is none. */

@@ -89,6 +89,7 @@ export function LimitGraph({ viz, answerShown }) {
         <Slider
           testID="slider-closeness"
           label={t('limit.picture.closeness')}
+          caption={model.approach}
           value={index}
           min={0}
           max={stops.length - 1}

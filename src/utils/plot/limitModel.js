@@ -3,7 +3,7 @@ import * as Q from '../number/rational.js';
 import { compile } from '../expr/compile.js';
 import { msg } from '../expr/message.js';
 import * as W from '../expr/written.js';
-import { trustedValue, writeTrusted } from '../numeric/trustedValue.js';
+import { inputBeside, trustedValue, writeTrusted } from '../numeric/trustedValue.js';
 import { valueNear } from '../numeric/valueNear.js';
 import { frameFunctions } from './framing.js';
 
@@ -13,16 +13,16 @@ const GAPS = [
 const DISTANCES = [1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 18, 30, 50, 70, 90, 200, 500, 900];
 const REACH = 2;
 const FAR_REACHES = [20, 100, 1000];
-const FIRST_STOP = 4;
+const [FIRST_GAP, FIRST_DISTANCE] = [GAPS.indexOf(1), DISTANCES.indexOf(10)];
 
 const isFar = ({ point }) => !Number.isFinite(point.approx);
 
 function stopAt(viz, size) {
   const { tree, variable, point, ends } = viz;
   const points = ends.map(({ direction }) => {
-    const offset = W.exactDecimal(Q.of(Math.round((isFar(viz) ? -direction : direction) * size * 1e4), 1e4));
+    const input = inputBeside(point, direction, Q.of(Math.round(size * 1e4), 1e4));
     const x = isFar(viz) ? -direction * size : point.approx + direction * size;
-    return { direction, x, y: trustedValue(tree, variable, isFar(viz) ? offset : W.add(point.tree, offset)) };
+    return { direction, input, x, y: trustedValue(tree, variable, input) };
   });
   return { points, reach: isFar(viz) ? FAR_REACHES.find((reach) => size < reach) : REACH };
 }
@@ -68,8 +68,9 @@ export function limitModel(viz) {
   const stops = (isFar(viz) ? DISTANCES : GAPS)
     .map((size) => stopAt(viz, size))
     .filter(({ points }) => points.every(({ y }) => Number.isFinite(y)));
-  const start = Math.max(0, Math.min(FIRST_STOP, stops.length - 2));
-  return { curves: [compile(viz.tree, viz.variable)], stops, start, ...featuresOf(viz) };
+  const start = Math.max(0, Math.min(isFar(viz) ? FIRST_DISTANCE : FIRST_GAP, stops.length - 2));
+  const approach = W.relation(W.sym(viz.variable), '→', viz.point.tree);
+  return { curves: [compile(viz.tree, viz.variable)], approach, stops, start, ...featuresOf(viz) };
 }
 
 /** Towards infinity the view widens with the `reach` of the stop. */
@@ -82,7 +83,7 @@ export function limitView(viz, reach = isFar(viz) ? FAR_REACHES[0] : REACH) {
   const view = frameFunctions([tree], variable, {
     xMin: Math.min(...span),
     xMax: Math.max(...span),
-    xs: isFar(viz) ? [0.9 * span[1]] : [],
+    xs: isFar(viz) ? [0.1, 0.5, 0.9].map((share) => share * span[1]) : [],
     ys: limits.filter(Number.isFinite),
   });
   // A pole needs room to be seen running off.
@@ -96,10 +97,9 @@ export function nearestStop(stops, x) {
   return distances.indexOf(Math.min(...distances));
 }
 
-export function describeStop({ point }, { points }) {
-  const input = (x) => W.rounded(Q.of(Math.round(x * 1e4), 1e4), { decimals: 4 });
-  const values = points.map(({ x, y }) =>
-    W.eq(W.apply(W.sym('f'), Math.abs(x) < 1e11 ? input(x) : W.rounded(x)), writeTrusted(y)),
+export function describeStop({ point, variable }, { points }) {
+  const values = points.map(({ input, y }) =>
+    W.eq(W.apply(W.sym(variable === 'f' ? 'g' : 'f'), input), writeTrusted(y)),
   );
   return msg('limit.picture.values', { point: point.tree, values: W.list(...values) });
 }

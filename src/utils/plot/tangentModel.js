@@ -9,6 +9,7 @@ import { breaksOf } from './curveModel.js';
 import { shortNumber } from './equationModel.js';
 import { frameFunctions } from './framing.js';
 import { roundStep, snapTo } from './ticks.js';
+import { scaleView } from './viewport.js';
 
 const NOTCHES = 120;
 const MOST_SPECIAL_POINTS = 12;
@@ -43,12 +44,19 @@ function startOf(levels, { xMin, xMax }, step) {
   return notches.find(isSeen) ?? notches[0];
 }
 
+/** Landmarks at 0 and 1 alone, as for ln x, would leave too little of the curve to drag along. */
+function stretchOf(tree, variable) {
+  const view = frameFunctions([tree], variable, { xs: [0] });
+  const width = view.xMax - view.xMin;
+  return width > 1 && width < 2 ? scaleView(view, 3) : view;
+}
+
 export function tangentModel(viz) {
   const { tree, variable, order, derivative, answer, antiderivative } = viz;
   const trees = order === 2 ? [tree, derivative, answer] : [tree, derivative];
   const given = antiderivative ? derivative : tree;
   const domain = compile(given, variable);
-  const { xMin, xMax } = frameFunctions([given], variable, { xs: [0] });
+  const { xMin, xMax } = stretchOf(given, variable);
   const levels = trees.map((each, level) => {
     const formula = compile(each, variable);
     return {
@@ -81,11 +89,12 @@ export function readAt({ levels, special, step }, position) {
 export function describeReading({ variable, levels }, { x, heights, fault }) {
   const { xMin, xMax } = levels[0].view;
   const where = W.eq(W.sym(variable), shortNumber(x, xMax - xMin));
-  const slopes = levels.slice(1).flatMap(({ view }, i) => {
+  const slopes = levels.slice(1).flatMap(({ view, name }, i) => {
     const [slope, span] = [heights[i + 1], view.yMax - view.yMin];
     if (!Number.isFinite(slope)) return [];
     const shown = shortNumber(Math.abs(slope) < NOISE * span ? 0 : slope, span);
-    return [msg('limit.picture.slope', { where, curve: levels[i].name, slope: shown })];
+    const value = W.eq(W.apply(name.args[0], where.args[1]), shown);
+    return [msg('limit.picture.slope', { curve: levels[i].name, slope: value })];
   });
   return fault ? [...slopes, msg(`graph.fault.${fault}`, { at: where })] : slopes;
 }

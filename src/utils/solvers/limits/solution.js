@@ -44,12 +44,12 @@ function picture(tree, outcome, approach) {
     direction,
     limit: shown(outcome?.[direction < 0 ? 'left' : 'right'] ?? outcome),
   }));
-  const { tree: pointTree, approx } = approach.point;
+  const { variable, point } = approach;
   return {
     kind: 'limit',
     tree,
-    variable: approach.variable,
-    point: { tree: pointTree, approx },
+    variable,
+    point,
     ends,
     why: outcome?.why,
   };

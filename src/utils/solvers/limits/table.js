@@ -1,11 +1,9 @@
 // The table of values beside the point. A value that rounding may have spoilt is never shown.
 import * as Q from '../../number/rational.js';
-import { terminatingDecimal } from '../../number/rounding.js';
-import * as C from '../../algebra/canonical.js';
 
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
-import { trustedValue, writeTrusted } from '../../numeric/trustedValue.js';
+import { inputBeside, trustedValue, writeTrusted } from '../../numeric/trustedValue.js';
 
 // The reciprocals of the distances from the point. The gentler rows serve where doubles overflow or cancel.
 const LADDERS = [
@@ -15,18 +13,11 @@ const LADDERS = [
   [1, 2, 4, 5],
 ];
 
-function inputAt({ point, isInfinite }, direction, closeness) {
-  if (isInfinite) return W.num(-direction * closeness);
-  const gap = Q.of(direction, closeness);
-  const isDecimal = C.isNum(point.exact) && terminatingDecimal(point.exact.value, 12) !== undefined;
-  return isDecimal ? W.exactDecimal(Q.add(point.exact.value, gap)) : W.add(point.tree, W.exactDecimal(gap));
-}
-
 function rowsFor(tree, approach, directions, ladder) {
   const rows = [];
   for (const closeness of ladder) {
     const row = directions.map((direction) => {
-      const input = inputAt(approach, direction, closeness);
+      const input = inputBeside(approach.point, direction, approach.isInfinite ? Q.of(closeness) : Q.of(1, closeness));
       return { input, value: trustedValue(tree, approach.variable, input) };
     });
     if (row.every(({ value }) => value !== undefined)) rows.push(row);

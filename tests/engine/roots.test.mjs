@@ -21,6 +21,7 @@ const ROOTS = {
   'of high order': { 'x^5 - 5x^4 + 10x^3 - 10x^2 + 5x - 1': [1], 'sin x - x + x^3/6': [0] },
   'close together': { 'x^3 - 3.03x^2 + 3.0602x - 1.0302': [1, 1.01, 1.02], '1/(x - 1.02) + 100': [1.01] },
   'at an edge or a corner': { 'sqrt(2 - x^2)': [-SQRT2, SQRT2], 'asin(x) - pi/2': [1], '|x - 3| + (x - 3)^2': [3] },
+  'beside a term lost in rounding': { '(x^2 - 9) + e^(-20x^2)': [-3, 3] },
   'very near an edge': { 'ln(x) + 30': [Math.exp(-30)] },
   'but not at holes, poles or jumps': {
     '(x^2 - 2)^2/(x^2 - 2)': [],
@@ -67,7 +68,15 @@ test('finds the roots of any multiplied-out product of linear factors', () => {
 });
 
 test('says so, within a bounded effort, when the roots cannot all be listed', () => {
-  for (const text of ['sin(1/x)', 'tan(tan(tan x))', 'sin(1e9 x)', '|x| - x', 'sin(x)^2 + cos(x)^2 - 1', '0']) {
+  for (const text of [
+    'sin(1/x)',
+    'cos(ln x)',
+    'tan(tan(tan x))',
+    'sin(1e9 x)',
+    '|x| - x',
+    'sin(x)^2 + cos(x)^2 - 1',
+    '0',
+  ]) {
     assert.equal(withinBudget(400000, () => searchRoots(written(text), 'x', -10, 10))?.complete, false, text);
   }
 });

@@ -11,14 +11,15 @@ export function useLatest(callback) {
   return useCallback((...values) => latest.current?.(...values), []);
 }
 
-/** `value` once it has rested for `wait` ms, or at least every `maxWait` ms. */
-export function useSettled(value, wait, maxWait) {
+/** While `changing` is true, `value` only once it has rested for `wait` ms, or every `maxWait` ms. Otherwise at once. */
+export function useSettled(value, changing, wait, maxWait) {
   const [settled, setSettled] = useState(value);
-  const [settle] = useState(() => debounce(setSettled, wait, maxWait && { maxWait }));
+  const [settle] = useState(() => debounce(setSettled, wait, { maxWait }));
+  if (!changing && settled !== value) setSettled(value);
   useEffect(() => {
-    if (value === settled) settle.cancel();
-    else settle(value);
-  }, [settle, value, settled]);
+    if (changing) settle(value);
+    else settle.cancel();
+  }, [settle, value, changing]);
   useEffect(() => settle.cancel, [settle]);
   return settled;
 }

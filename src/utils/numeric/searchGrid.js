@@ -37,12 +37,16 @@ export function gridBetween(base, left, right) {
 
 /** Halves cells until no wave can hide in one. Returns undefined if that takes more than `limit` points. */
 export function followWaves(grid, phases, limit) {
+  const sliver = 1e-7 * (grid[grid.length - 1] - grid[0]);
   let points = grid;
   for (const phase of phases) {
     spend(points.length / 2);
     const angles = points.map(phase);
     const turning = angles.reduce((sum, angle, i) => sum + (Math.abs(angle - angles[i - 1]) || 0), 0);
-    if (turning > limit * LARGEST_PHASE_STEP) return undefined;
+    // An angle still on the move right beside a singular point, as in sin(ln x), never stops.
+    const isEndless = (i) =>
+      points[i] - points[i - 1] < sliver && Math.abs(angles[i] - angles[i - 1]) > LARGEST_PHASE_STEP;
+    if (turning > limit * LARGEST_PHASE_STEP || isEndless(1) || isEndless(points.length - 1)) return undefined;
 
     const finer = points.slice(0, 1);
     const fill = (a, atA, b, atB) => {

@@ -40,7 +40,9 @@ export function valueNear(tree, variable, x) {
     const node = mapArgs(lower(written) ?? written, settle);
     if (node.type !== 'fn' && node.type !== 'add') return node;
     const settled = node.type === 'fn' ? call(node) : node;
-    return isZero(settled) ? ZERO : settled;
+    // Settling its parts drops their rounding errors, within which the whole may have vanished.
+    const vanished = settled !== written && isZero(written) && !Number.isNaN(valueOf(settled));
+    return vanished || isZero(settled) ? ZERO : settled;
   }
 
   return valueOf(settle(tree));

@@ -27,7 +27,7 @@ export const Summary = memo(function Summary({ summary }) {
  */
 export function VizFrame({ testID, title, summary, children }) {
   const [dragging, setDragging] = useState(false);
-  const settled = useSettled(summary, dragging, SUMMARY_WAIT_MS, SUMMARY_MAX_WAIT_MS);
+  const settled = useSettled(summary, SUMMARY_WAIT_MS, SUMMARY_MAX_WAIT_MS, dragging);
   return (
     <Card testID={testID} title={title}>
       <DraggingContext value={setDragging}>{children}</DraggingContext>

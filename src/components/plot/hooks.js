@@ -11,15 +11,15 @@ export function useLatest(callback) {
   return useCallback((...values) => latest.current?.(...values), []);
 }
 
-/** While `changing` is true, `value` only once it has rested for `wait` ms, or every `maxWait` ms. Otherwise at once. */
-export function useSettled(value, changing, wait, maxWait) {
+/** `value` once it has rested for `wait` ms, or at least every `maxWait` ms. With `changing` false, at once. */
+export function useSettled(value, wait, maxWait, changing = true) {
   const [settled, setSettled] = useState(value);
-  const [settle] = useState(() => debounce(setSettled, wait, { maxWait }));
+  const [settle] = useState(() => debounce(setSettled, wait, maxWait && { maxWait }));
   if (!changing && settled !== value) setSettled(value);
   useEffect(() => {
-    if (changing) settle(value);
+    if (value !== settled) settle(value);
     else settle.cancel();
-  }, [settle, value, changing]);
+  }, [settle, value, settled]);
   useEffect(() => settle.cancel, [settle]);
   return settled;
 }

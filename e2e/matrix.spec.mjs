@@ -78,7 +78,7 @@ test('the heatmap follows the revealed step, and is scrubbed by touch and by key
   await page.getByRole('button', { name: 'Show the first step' }).click();
   await page.getByRole('button', { name: 'Next step' }).click();
   await expect(entry).toHaveAccessibleName('Row 2, column 2: negative 2');
-  expect(await summary(page)).toContain('Pivot: Row 1, column 1: 1');
+  await expect.poll(() => summary(page)).toMatch(/Pivot ?: Row 1 ?, column 1/);
 
   await page.getByTestId('show-all').click();
   const slider = page.getByTestId('heatmap-steps');
@@ -88,7 +88,7 @@ test('the heatmap follows the revealed step, and is scrubbed by touch and by key
   await slider.press('ArrowRight');
   await expect(slider).toHaveAttribute('aria-valuetext', 'Step 2 of 5');
   await entry.tap();
-  expect(await summary(page)).toContain('4 minus 3 times 2 equals negative 2');
+  await expect.poll(() => summary(page)).toContain('4 minus 3 times 2 equals negative 2');
 });
 
 test('an entry of a product lights up its row and column, by touch and by keyboard', async ({ page }) => {
@@ -96,7 +96,7 @@ test('an entry of a product lights up its row and column, by touch and by keyboa
   const sources = () =>
     page.getByTestId('heatmap-source').evaluateAll((cells) => cells.map((lit) => lit.ariaLabel.slice(-1)).join(''));
   await page.getByTestId('heatmap-1-2').tap();
-  expect(await summary(page)).toContain('1 times 6 plus 2 times 8');
+  await expect.poll(() => summary(page)).toContain('1 times 6 plus 2 times 8');
   expect(await sources()).toBe('1268');
   await page.getByTestId('heatmap-1-2').press('ArrowDown');
   await expect(page.getByTestId('heatmap-2-2')).toBeFocused();

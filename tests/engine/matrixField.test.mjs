@@ -33,6 +33,7 @@ test('bad input names the cause and the place', () => {
   assert.match(fault('1 1e50').message, /^Row 1, column 2: This number is too large/);
   for (const text of ['1 2 3 4 5 6 7', '1\n'.repeat(7), '1 '.repeat(100000)])
     assert.equal(fault(text).key, 'matrix.input.tooBig');
+  assert.match(fault(`1 0.${'3'.repeat(31)}`).message, /^Row 1, column 2: .* 32 characters/);
   assert.equal(fault('[]').key, 'input.empty');
 });
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { msg } from '../../utils/expr/message.js';
@@ -11,27 +11,50 @@ import { HeatmapLegend } from './HeatmapLegend.js';
 
 const LIKELY_MARGINS = 50;
 
+const Panels = memo(function Panels({ model: { operands, main, chosen, limit, marks }, onPick }) {
+  const windowWidth = useWindowDimensions().width;
+  const [measured, setMeasured] = useState();
+  const room = measured ?? windowWidth - LIKELY_MARGINS;
+  return (
+    <>
+      <Directed
+        style={styles.panels}
+        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}
+      >
+        {operands.map((panel, i) => (
+          <Column key={i} gap={space.xs} style={styles.panel}>
+            <MathLabel tree={panel.title} />
+            <HeatmapGrid panel={panel} room={room} />
+          </Column>
+        ))}
+        <Column gap={space.xs} style={[styles.panel, styles.main]}>
+          <MathView tree={main.title} size={mathSize.small + 1} style={styles.title} />
+          <HeatmapGrid panel={main} room={room} chosen={chosen} onPick={onPick} />
+        </Column>
+      </Directed>
+      <HeatmapLegend limit={limit} marks={marks} />
+    </>
+  );
+});
+
 /** The matrix of the last revealed step. The slider goes back through the earlier ones. */
 export function Heatmap({ viz, steps, revealed }) {
   const { t } = useTranslation();
   const { text } = useWording();
-  const windowWidth = useWindowDimensions().width;
-  const [measured, setMeasured] = useState();
   const [scrubbed, setScrubbed] = useState();
   const [picked, setPicked] = useState();
   const frames = useMemo(() => framesOf(viz, steps, revealed), [viz, steps, revealed]);
   // Revealing another step brings the picture up to date again.
   const index = scrubbed?.revealed === revealed ? scrubbed.index : frames.length - 1;
-  const frame = frames[index];
+  const { step } = frames[index];
+  // Up to 72 cells change at once, which must not hold up the slider.
+  const frame = useDeferredValue(frames[index]);
+
   // A picked entry is followed through the steps, except those that are about an entry of their own.
   const ownEntryFrame = frame.focus && frame;
   const place = picked?.ownEntryFrame === ownEntryFrame ? picked?.place : undefined;
   const pick = useCallback((next) => setPicked({ place: next, ownEntryFrame }), [ownEntryFrame]);
   const model = useMemo(() => heatmapModel(viz, frame, place), [viz, frame, place]);
-  const room = measured ?? windowWidth - LIKELY_MARGINS;
-  const stepText = text(
-    frame.step ? msg('matrix.heatmap.step', { n: frame.step, total: steps.length }) : msg('solution.problem'),
-  );
 
   return (
     <VizFrame testID="viz-heatmap" title={t('matrix.heatmap.title')} summary={model.summary}>
@@ -40,28 +63,15 @@ export function Heatmap({ viz, steps, revealed }) {
           testID="heatmap-steps"
           label={t('solution.steps')}
           value={index}
-          valueText={stepText}
+          valueText={text(
+            step ? msg('matrix.heatmap.step', { n: step, total: steps.length }) : msg('solution.problem'),
+          )}
           min={0}
           max={frames.length - 1}
           onChange={(next) => setScrubbed({ revealed, index: next })}
         />
       )}
-      <Directed
-        style={styles.panels}
-        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}
-      >
-        {model.operands.map((panel, i) => (
-          <Column key={i} gap={space.xs} style={styles.panel}>
-            <MathLabel tree={panel.title} />
-            <HeatmapGrid panel={panel} room={room} />
-          </Column>
-        ))}
-        <Column gap={space.xs} style={[styles.panel, styles.main]}>
-          <MathView tree={frame.title} size={mathSize.small + 1} style={styles.title} />
-          <HeatmapGrid panel={model.main} room={room} chosen={model.chosen} onPick={pick} />
-        </Column>
-      </Directed>
-      <HeatmapLegend limit={model.limit} marks={model.marks} />
+      <Panels model={model} onPick={pick} />
     </VizFrame>
   );
 }

@@ -27,9 +27,9 @@ function layOut({ rows, split }, format, { room, smallest, roomiest, largestEm, 
   const count = rows[0].length;
   const stacked = Boolean(split) && count * smallest + HALF_GAP > room;
   const share = Math.floor(stacked || !split ? room / (split ?? count) : (room - HALF_GAP) / count);
-  const width = Math.max(needed(SMALLEST_EM), Math.min(share, Math.max(roomiest, needed(largestEm))));
+  const width = Math.max(needed(SMALLEST_EM), Math.min(share, Math.max(roomiest, needed(largestEm) + 2 * PADDING)));
   const em = Math.min(largestEm * fontScale, Math.floor((width - 2 * PADDING) / widest));
-  return { stacked, width, em, height: Math.max(smallest + PADDING, Math.ceil(tallest * em) + 2 * PADDING) };
+  return { stacked, width, em, height: Math.max(smallest + PADDING, Math.ceil(tallest * em) + 3 * PADDING) };
 }
 
 /** One matrix of `heatmapModel`, in at most `room` across. With `onPick`, its entries can be tapped or reached by arrow keys. */

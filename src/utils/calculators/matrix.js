@@ -13,7 +13,7 @@ import { choiceField } from './fields.js';
 import { matrixField } from './matrixField.js';
 
 // Long decimals in a 6×6 matrix need very big integers.
-const BUDGET = 2000000;
+const BUDGET = 800000;
 
 const fieldA = matrixField('a', { labelKey: 'matrix.input.a' });
 const fieldB = matrixField('b', { labelKey: 'matrix.input.b' });

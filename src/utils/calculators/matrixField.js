@@ -6,8 +6,11 @@ import { isBlank } from './run.js';
 
 // A product of six such entries still fits a double.
 const SIZE_EXPONENT = 40;
+// Exact work on longer decimals would take seconds on a phone.
+const MAX_ENTRY_LENGTH = 32;
 
 function readEntry(text, locale) {
+  if (text.trim().length > MAX_ENTRY_LENGTH) throw new InputError(msg('input.tooLong', { limit: MAX_ENTRY_LENGTH }));
   const entry = readConstant(text, { locale });
   if (entry.approx === 0 || Math.abs(Math.log10(Math.abs(entry.approx))) <= SIZE_EXPONENT) return entry;
   const [min, max] = [-SIZE_EXPONENT, SIZE_EXPONENT].map((exponent) => W.pow(W.num(10), W.num(exponent)));

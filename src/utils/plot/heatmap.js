@@ -74,12 +74,13 @@ export function heatmapModel({ operands = [], link }, frame, picked) {
   const chosen = [picked, frame.focus].find((place) => place && frame.rows[place[0]]?.[place[1]]);
   const limit = Math.max(...[frame, ...operands].flatMap(cellsOf).map((cell) => Math.abs(valueOf(cell)))) || 1;
   const { pivot, covered, changed = [] } = frame;
+  const linesShared = (place) => place.filter((index, axis) => index === pivot[axis]).length;
   const main = panelOf(frame, limit, (place) => ({
     chosen: samePlace(place, chosen),
     pivot: samePlace(place, pivot),
-    marked: changed.some((other) => samePlace(place, other)),
+    marked: covered ? linesShared(place) === 0 : changed.some((other) => samePlace(place, other)),
     source: Boolean(chosen) && usedInRowOperation(frame, place, chosen),
-    faded: Boolean(covered) && (place[0] === pivot[0]) !== (place[1] === pivot[1]),
+    faded: Boolean(covered) && linesShared(place) === 1,
   }));
   const operandPanel = (operand, index) =>
     panelOf(operand, limit, (place) => {

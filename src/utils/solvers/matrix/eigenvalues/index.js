@@ -73,7 +73,7 @@ function shiftedFrame(arithmetic, a, root, name) {
       return { tree, origin: W.eq(W.sub(cell.tree, root.tree), tree) };
     }),
   );
-  const title = W.list(W.sub(A, W.mul(name, IDENTITY)), W.eq(name, root.tree));
+  const title = W.list(W.eq(name, root.tree), W.eq(det(W.sub(A, W.mul(name, IDENTITY))), W.num(0)));
   return frameOf(title, rows, { changed: a.map((_, i) => [i, i]) });
 }
 

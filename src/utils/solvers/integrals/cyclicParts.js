@@ -1,6 +1,7 @@
 // Integration by parts that brings the integral back, which is then solved for like an unknown.
 import * as C from '../../algebra/canonical.js';
 import { differentiate } from '../../algebra/differentiate.js';
+import { together } from '../../algebra/fractions.js';
 import * as W from '../../expr/written.js';
 import { chooseParts, repeatsItself, writeChoice } from './parts.js';
 import { reduced, solveParts } from './plans.js';
@@ -32,7 +33,7 @@ export function returning(goal, { stages, remainder, identity }) {
   function explain(sheet, line) {
     const known = products.map(sheet.show);
     stages.forEach((stage, i) => {
-      const formula = writeChoice(sheet, stage, i ? 'integral.parts.again' : 'integral.parts.returns');
+      const formula = writeChoice(sheet, stage, i ? 'integral.parts.choose' : 'integral.parts.returns');
       const rest = C.mul(C.num((-1) ** (i + 1)), stage.v, differentiate(stage.u, X));
       sheet.move('integral.parts.apply', { formula }, [...known.slice(0, i + 1), integralOf(sheet, rest)]);
     });
@@ -43,9 +44,8 @@ export function returning(goal, { stages, remainder, identity }) {
     sheet.note('integral.parts.gather', { integral: whole }, gathered);
     sheet.move('integral.parts.solve', { multiple }, line);
   }
-  const known = products.map((product) => C.div(product, multiple));
-  const plan = parts && reduced(goal, { known, parts, method: 'cyclic', explain });
-  return plan && { ...plan, usesParts: true };
+  const known = products.map((product) => C.div(product, together(multiple)));
+  return parts && reduced(goal, { known, parts, method: 'cyclic', explain });
 }
 
 /** eᵃˣ sin bx and its kin. */

@@ -9,6 +9,7 @@ const whole = (rest) => ({ rest, degree: Q.ZERO });
 
 /** Sees `a` as rest·base^degree, where `base` is any node or an exponential bˣ. */
 function asPowerOf(a, base) {
+  if (C.equals(C.baseOf(a), base) && C.isNum(C.exponentOf(a))) return { rest: C.ONE, degree: C.exponentOf(a).value };
   if (C.equals(a, base)) return { rest: C.ONE, degree: Q.ONE };
   if (!isExponential(base) || !isExponential(a) || !C.equals(a.args[0], base.args[0])) return undefined;
   const [shift, slope] = coefficients(a.args[1], 1) ?? [];
@@ -42,9 +43,7 @@ export function strideOf(a, base) {
 
 /** (ab)ⁿ = aⁿbⁿ, unless n is an even root and the signs are unknown. */
 const keepsDegree = (a, base) =>
-  a.kind === 'pow' &&
-  C.isNum(a.args[1]) &&
-  (!Q.hasEvenDenominator(a.args[1].value) || C.equals(a.args[0], base) || isExponential(base));
+  a.kind === 'pow' && C.isNum(a.args[1]) && (!Q.hasEvenDenominator(a.args[1].value) || isExponential(base));
 
 /** `a` with `value` for base^stride, or undefined if that leaves x behind. */
 export function inPowersOf(a, base, stride, value) {

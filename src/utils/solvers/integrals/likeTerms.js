@@ -8,8 +8,8 @@ import { lowestTerms } from './lowestTerms.js';
 import { X, hasX, isPolynomial, isRational, isRoot, isSumPower, polynomialOf, powerOf, smallest } from './shapes.js';
 
 const HIGHEST_POWER_TO_EXPAND = 8;
-// A factored form has to be clearly shorter to be worth another step.
-const WORTHWHILE = 0.8;
+// A factored form has to be shorter by this many nodes to be worth another step.
+const WORTHWHILE_SAVING = 6;
 
 const isWorthOpening = (factor) => isSumPower(factor) && powerOf(factor) <= HIGHEST_POWER_TO_EXPAND;
 const bodySize = (a) => C.termsOf(a).reduce((size, term) => size + (hasX(term) ? C.size(term) : 0), 0);
@@ -48,13 +48,22 @@ function rationalForms(sum) {
   return [remainder.length ? C.add(whole, proper) : whole];
 }
 
+/** (2x + 4)/4 is (x + 2)/2, and x + ½ is (2x + 1)/2. */
+function withPlainBrackets(term) {
+  const isLoose = (factor) =>
+    C.baseOf(factor).kind === 'add' &&
+    Math.abs(powerOf(factor)) === 1 &&
+    !Q.isOne(C.baseOf(factor).args.map(C.coefficientOf).reduce(Q.commonFactor));
+  return C.factorsOf(term).some(isLoose) ? lowestTerms(term) : term;
+}
+
 function shortestForm(terms, kernel) {
   const sum = C.add(...terms);
   if (C.isOne(kernel) && terms.every(isPolynomial)) return sum;
   const isPlain = terms.length === 1 && C.factorsOf(sum).every((factor) => C.baseOf(factor).kind !== 'add');
   if (isPlain) return sum;
   const best = smallest([lowestTerms(sum), ...(C.isOne(kernel) ? rationalForms(sum) : [])]);
-  return C.size(best) <= WORTHWHILE * C.size(sum) ? best : sum;
+  return C.size(best) <= C.size(sum) - WORTHWHILE_SAVING ? best : C.add(...terms.map(withPlainBrackets));
 }
 
 /** Puts each group of like terms over one denominator, with its common factor in front, where that is shorter. */

@@ -8,6 +8,7 @@ import {
   solvePart,
   solveParts,
   timesParts,
+  timesTerms,
   valueOf,
   writeParts,
 } from './plans.js';
@@ -36,6 +37,9 @@ function linearCombination(goal, parts, method, rule, params) {
 }
 
 export function constantFactor(goal) {
+  const [coefficient, rest] = C.splitConstant(goal.f, X);
+  const split = rest.kind === 'add' && splitInto(goal, timesTerms(coefficient, termsInOrder(rest)), 'terms');
+  if (split) return split;
   const part = solvePart(goal, goal.f);
   return part && linearCombination(goal, [part], undefined, 'integral.step.constant', { factor: part.coefficient });
 }

@@ -6,20 +6,16 @@ import { rewrittenBy } from './plans.js';
 import { hasX, isExponential, partsWhere, replaceParts } from './shapes.js';
 import { signOf } from './signs.js';
 
-function rewriteParts(goal, rule, replacementOf) {
+function rewriteParts(goal, replacementOf) {
   const g = replaceParts(goal.f, replacementOf);
-  return C.equals(g, goal.f) ? undefined : rewrittenBy(goal, g, 'rewrite', rule);
+  return C.equals(g, goal.f) ? undefined : rewrittenBy(goal, g, 'rewrite', 'integral.step.laws');
 }
 
-const isLogarithm = (a) => C.isFn(a, 'ln') || C.isFn(a, 'log');
-
-/** ln √x is ½ ln x, and log x is ln x/ln 10. */
+/** ln √x is ½ ln x. */
 export const logOfPower = (goal) =>
-  rewriteParts(goal, 'integral.law.logs', (part) => {
-    if (!isLogarithm(part)) return undefined;
+  rewriteParts(goal, (part) => {
     const [a] = part.args;
-    if (part.name === 'log') return C.div(C.fn('ln', a), C.fn('ln', C.num(10)));
-    if (a.kind !== 'pow') return undefined;
+    if (!C.isFn(part, 'ln') || a.kind !== 'pow') return undefined;
     const [base, exponent] = a.args;
     const losesSign = C.isNum(exponent) && Q.hasEvenNumerator(exponent.value) && !(signOf(base, goal) > 0);
     return losesSign ? undefined : C.mul(exponent, C.fn('ln', base));
@@ -27,7 +23,7 @@ export const logOfPower = (goal) =>
 
 /** ln 2x is ln 2 + ln x. */
 export const logOfProduct = (goal) =>
-  rewriteParts(goal, 'integral.law.logs', (part) => {
+  rewriteParts(goal, (part) => {
     if (!C.isFn(part, 'ln') || !['mul', 'pow'].includes(part.args[0].kind)) return undefined;
     const logOf = (factor) =>
       C.isNum(C.exponentOf(factor))
@@ -46,11 +42,11 @@ function asPower(base) {
   return [C.pow(base, C.div(C.ONE, k)), k];
 }
 
-/** 4ˣ beside 2ˣ is 2²ˣ, and (x + 1)ˣ stays as it is. */
+/** 4ˣ beside 2ˣ is 2²ˣ. */
 export function commonBase(goal) {
   const bases = new Set(partsWhere(goal.f, isExponential).map(({ args }) => args[0].key));
   if (bases.size < 2) return undefined;
-  return rewriteParts(goal, 'integral.law.powers', (part) => {
+  return rewriteParts(goal, (part) => {
     if (!isExponential(part)) return undefined;
     const [base, k] = asPower(part.args[0]);
     return C.pow(base, C.mul(k, part.args[1]));
@@ -59,7 +55,7 @@ export function commonBase(goal) {
 
 /** e^(x + ln x) is x·eˣ, and 2^(ln x) is x^(ln 2). */
 export const splitExponent = (goal) =>
-  rewriteParts(goal, 'integral.law.powers', (part) => {
+  rewriteParts(goal, (part) => {
     if (!isExponential(part) || part.args[1].key.indexOf('ln(') < 0) return undefined;
     const [base, exponent] = part.args;
     const powers = C.termsOf(exponent).map((term) => {

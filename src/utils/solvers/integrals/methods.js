@@ -24,7 +24,6 @@ const FORMULAS = {
   terms: linearity,
   rewrite: linearity,
   substitution: chainRule,
-  exponential: W.list(W.eq(u, W.pow(W.E, x)), W.eq(W.differential('x'), W.div(W.differential('u'), u))),
   parts: byParts,
   cyclic: byParts,
   partialFractions: W.eq(
@@ -35,7 +34,7 @@ const FORMULAS = {
   completeSquare: W.eq(W.add(squared(x), W.mul(b, x)), W.sub(squared(W.add(x, halved(b))), squared(halved(b)))),
   trigOdd: pythagoras,
   trigIdentity: pythagoras,
-  trigSymmetry: pythagoras,
+
   trigEven: W.lines(
     W.eq(squared(sin(x)), halved(W.sub(one, cos(W.mul(two, x))))),
     W.eq(squared(cos(x)), halved(W.add(one, cos(W.mul(two, x))))),
@@ -48,7 +47,6 @@ const FORMULAS = {
   ),
   halfAngleTangent: W.eq(t, tan(halved(x))),
   rationalizing: W.list(W.eq(u, W.pow(of(g), W.div(one, n))), W.eq(of(g), W.pow(u, n))),
-  conjugate: W.eq(W.mul(W.add(a, b), W.sub(a, b)), W.sub(squared(a), squared(b))),
 };
 
 export const methodOf = (name) => ({ text: msg(`integral.method.${name}`), formula: FORMULAS[name] });

@@ -40,12 +40,7 @@ export function singleFraction(goal) {
   if (fraction && P.degree(P.gcd(fraction.numerator, fraction.denominator)) <= 0) return undefined;
   const isNested = hasPart(f, (part) => part.kind === 'add' && !isPolynomial(part));
   if (!fraction && !(isNested && asRationalFunction(f, X))) return undefined;
-  return rewrittenBy(
-    goal,
-    lowestTerms(f),
-    'rewrite',
-    fraction ? 'integral.fraction.cancel' : 'integral.fraction.single',
-  );
+  return rewrittenBy(goal, lowestTerms(f), 'rewrite', 'integral.fraction.single');
 }
 
 function writeDivision(sheet, { numerator, denominator }, quotient) {

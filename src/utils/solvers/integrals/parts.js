@@ -5,7 +5,7 @@ import { expand } from '../../algebra/expand.js';
 import * as P from '../../algebra/polynomial.js';
 import * as W from '../../expr/written.js';
 import { lowestTerms } from './lowestTerms.js';
-import { reduced, solvePart, timesTerms, valueOf, workAside } from './plans.js';
+import { reduced, solvePart, solveParts, timesTerms, valueOf, workAside } from './plans.js';
 import {
   X,
   firstFound,
@@ -23,10 +23,10 @@ import {
 } from './shapes.js';
 import { tidied } from './tidy.js';
 import { isWave } from './trigForms.js';
-import { termsInOrder } from './worksheet.js';
 
 const LOWEST_TABULAR_DEGREE = 3;
 const HIGHEST_DEGREE = 30;
+const MOST_CANCELLING_TERMS = 6;
 
 /** {u, dv, v, part}, where `part` is the plan that finds v. */
 export function chooseParts(goal, u, dv) {
@@ -35,8 +35,8 @@ export function chooseParts(goal, u, dv) {
 }
 
 function stepsToV(sheet, { part, v }) {
-  if (!part || C.isOne(part.plan.f)) return undefined;
-  const { side, terms } = workAside(sheet, part);
+  if (!part || part.plan.method === 'table') return undefined;
+  const { side, terms } = workAside(sheet.changed({ inParts: true }), part);
   if (!C.equals(C.add(...terms), v)) side.finish('integral.tidy.collect', {}, [v]);
   return side.derivation.steps;
 }
@@ -102,8 +102,8 @@ function tabular(goal, u, dv) {
     value: C.add(...terms),
     method: 'parts',
     write(sheet) {
-      const head = ['sign', 'derivatives', 'integrals'].map((name) => ({ key: `integral.parts.table.${name}` }));
-      const cells = rows.map((row, i) => [W.num((-1) ** i), sheet.show(row.u), sheet.show(row.v)]);
+      const head = [W.sym('u'), W.differential('v')];
+      const cells = rows.map((row) => [sheet.show(row.u), sheet.show(row.v)]);
       sheet.note('integral.parts.tabular', { u, dv }, undefined, { table: { head, rows: cells } });
       return sheet.finish('integral.parts.diagonals', {}, timesTerms(sheet.factor, terms));
     },
@@ -131,37 +131,37 @@ export function denominatorParts(goal) {
     const choice = chooseParts(goal, C.div(goal.f, dv), dv);
     const remainder = choice && lowestTerms(C.mul(choice.v, differentiate(choice.u, X)));
     const isSimpler = remainder && C.size(remainder) < C.size(goal.f);
-    return isSimpler ? byParts(goal, choice, 'integral.parts.denominator', remainder) : undefined;
+    return isSimpler ? byParts(goal, choice, 'integral.parts.choose', remainder) : undefined;
   });
 }
 
 /** A sum whose terms cannot be integrated apart, because parts on one leaves an integral that cancels another. */
 export function cancellingParts(goal) {
-  const terms = C.termsOf(expand(goal.f));
-  if (terms.length < 2 || terms.length > 4 || isAlgebraic(goal.f)) return undefined;
-  const options = termsInOrder(C.add(...terms)).flatMap((term) =>
-    C.factorsOf(term)
-      .filter((factor) => hasX(factor) && !isPolynomial(factor))
-      .flatMap((factor) => [factor, C.div(term, factor)].map((u) => ({ term, u }))),
-  );
+  const terms = C.termsOf(goal.f);
+  if (terms.length > MOST_CANCELLING_TERMS || isAlgebraic(goal.f)) return undefined;
+  const options = terms.flatMap((term) => {
+    const factors = C.factorsOf(term).filter(hasX);
+    const choices = factors.length === 1 ? [term] : factors.flatMap((factor) => [factor, C.div(term, factor)]);
+    return choices.filter((u) => !isPolynomial(u)).map((u) => ({ term, u }));
+  });
   return firstFound(options, ({ term, u }) => {
-    const choice = hasX(u) && !C.equals(u, term) && chooseParts(goal, u, C.div(term, u));
-    const others = C.sub(C.add(...terms), term);
+    const dv = C.div(term, u);
+    const choice = isStandard(dv) && chooseParts(goal, u, dv);
     const taken = choice && expand(C.mul(choice.v, differentiate(u, X)));
-    if (!choice || !C.isZero(C.sub(others, taken))) return undefined;
+    if (!choice || !C.termsOf(taken).every((part) => terms.some((other) => C.equals(other, part)))) return undefined;
+    const left = C.sub(C.sub(goal.f, term), taken);
+    const parts = solveParts(goal, C.isZero(left) ? [] : [left]);
     const known = C.mul(u, choice.v);
-    return {
-      f: goal.f,
-      value: known,
-      method: 'parts',
-      usesParts: true,
-      write(sheet) {
-        const rest = sheet.integral(others);
-        sheet.move('integral.step.split', {}, [sheet.integral(term), rest]);
-        const formula = writeChoice(sheet, choice, 'integral.parts.first');
-        sheet.move('integral.parts.apply', { formula }, [sheet.show(known), W.neg(rest), rest]);
-        return sheet.finish('integral.parts.cancel', {}, [C.mul(sheet.factor, known)]);
-      },
-    };
+    function explain(sheet, line) {
+      const [cancelled, rest] = [sheet.integral(taken), line.slice(1)];
+      sheet.move('integral.step.split', {}, [sheet.integral(term), cancelled, ...rest]);
+      const formula = writeChoice(sheet, choice, 'integral.parts.choose');
+      sheet.move('integral.parts.apply', { formula }, [line[0], W.neg(cancelled), cancelled, ...rest]);
+      sheet.move('integral.parts.cancel', {}, line);
+    }
+    return parts && reduced(goal, { known: [known], parts, method: 'parts', explain });
   });
 }
+
+/** Whether `dv` is short enough to be worth a search of its own. */
+const isStandard = (dv) => C.factorsOf(dv).filter(hasX).length <= 2 && !hasPart(dv, isLogOrInverse);

@@ -1,23 +1,24 @@
 // What a technique returns. A plan is {f, value, method, usesParts, write}: the search needs only the value, and
 // `write(sheet)` runs for the winner alone. It finds ∫f as the sheet's piece, and returns the terms it leaves there.
+// A routine plan also has a `sentence` that does it in one step, and `hasWorking` if its steps should fold under that.
 import * as C from '../../algebra/canonical.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
-import { X, hasX } from './shapes.js';
+import { X } from './shapes.js';
 import { scaled, termsInOrder } from './worksheet.js';
 
 const BASIC_METHODS = ['table', 'terms', 'rewrite'];
+const MOST_SEPARATE_STEPS = 3;
 
-/** A product as a list of terms, with a constant in front of a sum multiplied in. */
-export function timesTerms(coefficient, terms) {
-  return terms.map((term) => C.mul(coefficient, term));
-}
+export const timesTerms = (coefficient, terms) =>
+  C.isOne(coefficient) ? terms : terms.map((term) => C.mul(coefficient, term));
+
+export const isBasic = (method) => BASIC_METHODS.includes(method);
 
 /** The method that names a solution: its own, unless that only prepares for one that says more. */
 export function leadingMethod(method, plans) {
-  if (method && !BASIC_METHODS.includes(method)) return method;
-  const later = plans.find((plan) => !BASIC_METHODS.includes(plan.method));
-  return later?.method ?? method ?? plans[0].method;
+  if (method && !isBasic(method)) return method;
+  return plans.find((plan) => !isBasic(plan.method))?.method ?? method ?? plans[0].method;
 }
 
 /** One step from a known rule, whose sentence gets {fact}: ∫f dx = value. */
@@ -84,33 +85,38 @@ export function workAside(sheet, part) {
   return { side, terms };
 }
 
-function writeEach(sheet, known, parts) {
+/** One step for each part, in which it takes its integral's place. */
+function writeEach(sheet, known, parts, waiting = []) {
   const terms = [...known];
-  const line = [...known.map(sheet.show), ...parts.map((part) => pendingIntegral(sheet, part))];
-  let finished = known.length;
+  const line = [...known.map(sheet.show), ...[...parts, ...waiting].map((part) => pendingIntegral(sheet, part))];
   for (const part of parts) {
-    const { sentence, value, f } = part.plan;
-    const own = sentence ? { terms: timesTerms(part.coefficient, termsInOrder(value)) } : workAside(sheet, part);
+    const { sentence, hasWorking, value, f } = part.plan;
+    const own = !sentence || hasWorking ? workAside(sheet, part) : undefined;
+    const found = own?.terms ?? timesTerms(part.coefficient, termsInOrder(value));
     const { key, params } = sentence?.(sheet) ?? msg('integral.step.onItsOwn', { integral: sheet.integral(f) });
-    const written = own.terms.map(sheet.show);
-    line.splice(finished, 1, ...written);
-    finished += written.length;
-    terms.push(...own.terms);
-    sheet.setLine(key, params, line, { substeps: own.side?.derivation.steps, changed: written });
+    const written = found.map(sheet.show);
+    line.splice(terms.length, 1, ...written);
+    terms.push(...found);
+    sheet.setLine(key, params, line, { substeps: own?.side.derivation.steps, changed: written });
   }
   return terms;
 }
 
-/** Carries on from a line of `known` terms and integrals, all of which already include the sheet's factor. */
+/**
+ * Carries on from a line of `known` terms and integrals, all of which already include the sheet's factor.
+ * Routine parts take one step each. A last part that is the only hard one continues on the main line.
+ */
 export function writeParts(sheet, known, parts) {
-  if (parts.length === 1) {
-    const [{ coefficient, plan }] = parts;
-    return [
-      ...known,
-      ...plan.write(sheet.changed({ done: [...sheet.done, ...known.map(sheet.show)], factor: coefficient })),
-    ];
+  const last = parts[parts.length - 1];
+  const routine = parts.filter(({ plan }) => plan.sentence);
+  const isAlone = parts.length === 1 && !known.length && !sheet.done.length;
+  if (isAlone || (routine.length === parts.length - 1 && !last.plan.sentence)) {
+    const terms = writeEach(sheet, known, parts.slice(0, -1), [last]);
+    const rest = sheet.changed({ done: [...sheet.done, ...terms.map(sheet.show)], factor: last.coefficient });
+    return [...terms, ...last.plan.write(rest)];
   }
-  if (parts.length < 3 || !parts.every(({ plan }) => plan.sentence)) return writeEach(sheet, known, parts);
+  if (parts.length <= MOST_SEPARATE_STEPS || parts.some(({ plan }) => plan.method !== 'table'))
+    return writeEach(sheet, known, parts);
   const side = sheet.changed({}, sheet.derivation.aside());
   const terms = writeEach(side, known, parts);
   return sheet.finish('integral.step.eachTerm', {}, terms, { substeps: side.derivation.steps });
@@ -122,7 +128,7 @@ export function reduced(goal, { known, parts, method, explain }) {
     f: goal.f,
     value: C.add(...known, ...parts.map(valueOf)),
     method,
-    usesParts: method === 'parts' || parts.some(({ plan }) => plan.usesParts),
+    usesParts: method !== 'undetermined' || parts.some(({ plan }) => plan.usesParts),
     write(sheet) {
       const lineOf = (terms, integrals) => [
         ...terms.map(sheet.show),
@@ -133,46 +139,6 @@ export function reduced(goal, { known, parts, method, explain }) {
       if (!C.isOne(sheet.factor))
         sheet.setLine('integral.step.multiplyThrough', { factor: sheet.factor }, lineOf(terms, integrals));
       return writeParts(sheet, terms, integrals);
-    },
-  };
-}
-
-const sumOfTerms = (a) => {
-  const [coefficient, rest] = C.splitConstant(a, X);
-  return rest.kind === 'add' && hasX(a) ? timesTerms(coefficient, termsInOrder(rest)) : [a];
-};
-
-/**
- * ∫f dx is ∫integrand du, where u is `inner`, a function of x with values in `range`.
- * `introduce(outer, inner)` gets a worksheet for each letter. `back` takes a term in u to one in x, and
- * `writeBack(outer, inner, terms)` takes the place of the plain last step.
- */
-export function substituted(goal, { inner, integrand, range, method, introduce, back, writeBack, letters }) {
-  const part = solvePart(goal, integrand, range);
-  if (!part) return undefined;
-  const { plan } = part;
-  const inX = (terms) =>
-    terms.flatMap((term) => {
-      const restored = back ? back(term) : C.substitute(term, X, inner);
-      return back ? sumOfTerms(restored) : [restored];
-    });
-  return {
-    f: goal.f,
-    value: C.add(...inX(C.termsOf(valueOf(part)))),
-    method: leadingMethod(method, [plan]) === 'table' ? 'substitution' : leadingMethod(method, [plan]),
-    usesParts: plan.usesParts,
-    write(sheet) {
-      // Integration by parts needs u for itself.
-      const letter = sheet.freeLetter(letters ?? [...(plan.usesParts ? [] : ['u']), 'w', 't', 's', 'z', 'y', 'r']);
-      const factor = C.mul(sheet.factor, part.coefficient);
-      const where = { ...sheet.where, [letter]: sheet.show(inner) };
-      const next = sheet.changed({ letter, taken: [...sheet.taken, letter], where, factor });
-      sheet.derivation.define(letter, where[letter]);
-      introduce(sheet, next);
-      next.setLine('integral.substitution.rewrite', { u: next.symbol }, [scaled(factor, next.integral(plan.f))]);
-      const terms = plan.write(next);
-      if (writeBack) return writeBack(sheet, next, terms, inX);
-      return sheet.finish('integral.substitution.back', { u: next.symbol, inner }, inX(terms));
     },
   };
 }

@@ -6,10 +6,10 @@ import { factorPolynomial } from '../../algebra/factorPolynomial.js';
 import { asRationalFunction } from '../../algebra/fractions.js';
 import * as P from '../../algebra/polynomial.js';
 import * as W from '../../expr/written.js';
+import { substituted } from './changeOfVariable.js';
 import { splitInto } from './linearity.js';
 import { lowestTerms } from './lowestTerms.js';
 import { decompose } from './partialFractions.js';
-import { substituted } from './plans.js';
 import { radicandsOf, removeRoot, withRoot } from './rationalizing.js';
 import { U, X, firstFound, isRational, isRoot, polynomialOf, separate, square } from './shapes.js';
 import { ALL_REALS } from './signs.js';
@@ -127,5 +127,5 @@ export function eulerSubstitution(goal) {
   const quotient = C.substitute(withRoot(goal.f, radicand, C.sub(U, C.mul(a, X))), X, value);
   if (!isRational(backToX(quotient)) && !others.length) return undefined;
   const inner = C.add(root, C.mul(a, X));
-  return removeRoot(goal, { inner, core: X, value, quotient, rule: 'integral.root.euler', range: ALL_REALS });
+  return removeRoot(goal, { inner, core: X, value, quotient, rule: 'integral.root.euler' });
 }

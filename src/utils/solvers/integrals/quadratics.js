@@ -33,8 +33,7 @@ export function splitNumerator(goal) {
   const { top, quadratic, factor, a, b } = formOf(goal.f) ?? {};
   const [q, p] = (top && coefficients(top, 1)) || [];
   if (!p) return undefined;
-  if (C.isZero(b))
-    return C.isZero(q) ? undefined : rewrittenBy(goal, expand(goal.f), 'rewrite', 'integral.step.divideTerms');
+  if (C.isZero(b)) return C.isZero(q) ? undefined : splitInto(goal, [C.mul(p, X, factor), C.mul(q, factor)], 'rewrite');
   const slope = differentiate(quadratic, X);
   const along = expand(C.div(p, C.mul(C.TWO, a)));
   const rest = expand(C.sub(q, C.mul(along, b)));

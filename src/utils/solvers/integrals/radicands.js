@@ -18,6 +18,7 @@ import {
   replaceParts,
 } from './shapes.js';
 import { signOf } from './signs.js';
+import { compactTrig, isWave } from './trigForms.js';
 
 /** A radicand as a constant and [{base, power}]. */
 function factorsOfRadicand(radicand) {
@@ -61,9 +62,9 @@ function evenRoot(goal, { constant, factors }, exponent) {
     else outside.push(raised(sign ? C.add(C.mul(C.num(sign), base)) : C.abs(base), power, exponent));
     if (sign < 0 && !inside.some((kept) => kept.base === base)) scale = C.neg(scale);
   }
-  if (exponent.value.d > 2 && inside.length === 2) {
-    const [a, b] = inside;
-    const ratio = C.mul(C.num(C.constantSign(scale)), C.div(a.base, b.base));
+  if (inside.length === 2 && (exponent.value.d > 2 || inside.every(({ base }) => isWave(base)))) {
+    const [a, b] = isWave(inside[0].base) ? inside.reverse() : inside;
+    const ratio = compactTrig(C.mul(C.num(C.constantSign(scale)), C.div(a.base, b.base)));
     const size = C.pow(C.abs(scale), exponent);
     return C.mul(
       ...outside,
@@ -80,11 +81,12 @@ function evenRoot(goal, { constant, factors }, exponent) {
 
 /** Takes repeated factors and denominators out of a root. */
 export const simplifyRoot = (goal) =>
-  firstFound(partsWhere(goal.f, isRoot), ({ args: [radicand] }) => {
+  firstFound(partsWhere(goal.f, isRoot), ({ args: [radicand, index] }) => {
     if (radicand.kind === 'sym' || radicand.kind === 'fn') return undefined;
     const factored = factorsOfRadicand(radicand);
     const { constant, factors } = factored;
-    if (factors.every(({ power }) => power === 1) && radicand.kind === 'add') return undefined;
+    const comesApart = factors.length > 1 && !Q.hasEvenDenominator(index.value);
+    if (factors.every(({ power }) => power === 1) && radicand.kind === 'add' && !comesApart) return undefined;
     const g = replaceParts(goal.f, (part) => {
       if (!isRoot(part) || !C.equals(part.args[0], radicand)) return undefined;
       const exponent = part.args[1];
@@ -102,7 +104,7 @@ export function mergeRoots(goal) {
   if (roots.length < 2) return undefined;
   const merged = C.pow(expand(C.mul(...roots.map(C.baseOf))), C.neg(C.HALF));
   const g = C.mul(goal.f, merged, ...roots.map((root) => C.sqrt(root.args[0])));
-  return rewrittenBy(goal, g, 'rewrite', 'integral.root.merge');
+  return rewrittenBy(goal, g, 'rewrite', 'integral.step.laws');
 }
 
 /** Multiplies above and below by the conjugate of a denominator that holds a square root. */
@@ -120,7 +122,7 @@ export const rootConjugate = (goal) =>
     if (C.isZero(product) || hasPart(product, (part) => isRoot(part) && C.equals(part.args[0], root.args[0])))
       return undefined;
     const g = C.mul(C.div(goal.f, factor), C.pow(C.div(product, upright), factor.args[1]));
-    return rewritten(goal, g, 'conjugate', (sheet) =>
+    return rewritten(goal, g, 'rewrite', (sheet) =>
       sheet.rewrite('integral.step.conjugate', { conjugate: upright }, g),
     );
   });

@@ -4,9 +4,9 @@ import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { differentiate } from '../../algebra/differentiate.js';
 import * as W from '../../expr/written.js';
+import { substituted } from './changeOfVariable.js';
 import { coreOf, solveRatio, withCore, withPolynomial } from './inTermsOf.js';
 import { lowestTerms } from './lowestTerms.js';
-import { substituted } from './plans.js';
 import {
   U,
   X,
@@ -20,7 +20,7 @@ import {
   partsWhere,
   replaceParts,
 } from './shapes.js';
-import { ALL_REALS, rangeOf, signOf } from './signs.js';
+import { signOf } from './signs.js';
 import { backToX } from './substitution.js';
 
 const MAX_INDEX = 60;
@@ -43,13 +43,12 @@ export const withRoot = (a, { base, index }, root) =>
   );
 
 /** u = inner, under which the function `core` of x equals `value`, and f/core′ is `quotient`. Both are in U. */
-export function removeRoot(goal, { inner, core, value, quotient, rule, range, method = 'rationalizing' }) {
+export function removeRoot(goal, { inner, core, value, quotient, rule = 'integral.root.letter' }) {
   const slope = lowestTerms(differentiate(backToX(value), X));
   return substituted(goal, {
     inner,
     integrand: lowestTerms(C.mul(backToX(quotient), slope)),
-    range: range ?? rangeOf(inner, goal.range),
-    method,
+    method: 'rationalizing',
     introduce(outer, next) {
       const solved = [outer.show(core), next.show(backToX(value))];
       const differentials = [outer.differential(differentiate(core, X)), next.differential(slope)];
@@ -119,26 +118,26 @@ function ratiosFor(goal, radicand, radicands) {
 
 const isRootFree = ({ quotient }) => !hasX(quotient) && !hasPart(backToX(quotient), isRoot);
 
-/** A substitution after which no root is left. */
-export function rationalize(goal) {
-  const radicands = radicandsOf(goal.f);
-  const attempt = (build, rule, range) => {
-    const change = ifDefined(build);
-    return change && isRootFree(change) ? removeRoot(goal, { ...change, rule, range }) : undefined;
-  };
-  return (
-    firstFound(radicands, (radicand) => attempt(() => rootAsLetter(goal.f, radicand), 'integral.root.letter')) ??
-    firstFound(radicands, (radicand) =>
-      firstFound(ratiosFor(goal, radicand, radicands), (ratio) =>
-        attempt(
-          () => rootRatio(goal, radicand, ratio),
-          'integral.root.letter',
-          isRoot(ratio.root) ? undefined : ALL_REALS,
-        ),
-      ),
-    )
-  );
+function removeAllRoots(goal, build) {
+  const change = ifDefined(build);
+  return change && isRootFree(change) ? removeRoot(goal, change) : undefined;
 }
+
+/** u is the root itself, after which no root is left. */
+export const rationalize = (goal) =>
+  firstFound(radicandsOf(goal.f), (radicand) => removeAllRoots(goal, () => rootAsLetter(goal.f, radicand)));
+
+/** u is a ratio of roots. Square roots have shorter ways, so `lowestIndex` lets those be tried first. */
+export const rationalizeByRatio = (lowestIndex) => (goal) => {
+  const radicands = radicandsOf(goal.f);
+  return firstFound(
+    radicands.filter(({ index }) => index >= lowestIndex),
+    (radicand) =>
+      firstFound(ratiosFor(goal, radicand, radicands), (ratio) =>
+        removeAllRoots(goal, () => rootRatio(goal, radicand, ratio)),
+      ),
+  );
+};
 
 /** A substitution that removes one root of several. */
 export const removeOneRoot = (goal) =>
@@ -147,5 +146,5 @@ export const removeOneRoot = (goal) =>
     const rootCount = (a) => radicandsOf(a).length;
     if (!change || hasX(change.quotient)) return undefined;
     const isProgress = rootCount(backToX(change.quotient)) < rootCount(goal.f);
-    return isProgress ? removeRoot(goal, { ...change, rule: 'integral.root.letter' }) : undefined;
+    return isProgress ? removeRoot(goal, change) : undefined;
   });

@@ -10,7 +10,7 @@ import { cancellingParts, denominatorParts, logOrInverseParts, polynomialParts }
 import { eulerSubstitution, quotientByRoot, splitBesideRoot } from './quadraticRoots.js';
 import { completeSquare, splitNumerator, unitLeadingCoefficient } from './quadratics.js';
 import { mergeRoots, rootConjugate, shorterFraction, simplifyRoot } from './radicands.js';
-import { rationalize, removeOneRoot } from './rationalizing.js';
+import { rationalize, rationalizeByRatio, removeOneRoot } from './rationalizing.js';
 import { firstFound, hasX, isRational } from './shapes.js';
 import { ALL_REALS } from './signs.js';
 import {
@@ -21,28 +21,30 @@ import {
   linearInner,
   logarithmInner,
   powerOfX,
-  shiftedArgument,
+  shiftedVariable,
 } from './substitution.js';
 import { surdFactors } from './surdFactors.js';
 import { table } from './table.js';
 import {
   commonAngle,
+  halfAngleSquare,
   hyperbolicAsExponential,
+  hyperbolicBesideExponential,
   productToSum,
-  rootOfHalfAngle,
   sinesAndCosines,
   trigConjugate,
 } from './trigIdentities.js';
 import { trigPowers } from './trigPowers.js';
-import { bySymmetry, halfAngleTangent, waveQuotient } from './trigRational.js';
+import { auxiliaryAngle, bySymmetry, halfAngleTangent, sumOfWaves, waveQuotient } from './trigRational.js';
 import { anyTrigSubstitution, trigSubstitution } from './trigSubstitution.js';
 import { exponentialTimesRational, repeatedDenominator, rootTimesRational } from './undetermined.js';
 
 const MAX_DEPTH = 30;
+// Last resorts rarely lead anywhere, so one path may use only this many. That keeps a failure quick.
+const MAX_LAST_RESORTS = 2;
 
 const FIRST = [
   table,
-  sumRule,
   expandToPowers(1),
   logOfPower,
   knownSign,
@@ -52,65 +54,79 @@ const FIRST = [
 ];
 const QUADRATIC = [unitLeadingCoefficient, splitNumerator, completeSquare];
 
-const RATIONAL = [
-  ...FIRST,
-  singleFraction,
-  ...QUADRATIC,
-  powerOfX,
-  longDivision,
-  trigSubstitution,
-  repeatedDenominator,
-  partialFractions,
-  surdFactors,
-  expandBrackets,
-];
+const SUM = { usual: [sumRule], last: [exponentialTimesRational, cancellingParts, shorterFraction, commonAngle] };
 
-const GENERAL = [
-  ...FIRST,
-  unknownSign,
-  trigPowers,
-  productToSum,
-  cyclicParts,
-  logOrInverseParts,
-  linearInner,
-  commonBase,
-  splitExponent,
-  rootOfHalfAngle,
-  commonAngle,
-  trigConjugate,
-  waveQuotient,
-  ...QUADRATIC,
-  trigSubstitution,
-  rationalize,
-  simplifyRoot,
-  powerOfX,
-  exponentialInner,
-  bySymmetry,
-  polynomialParts,
-  quotientByRoot,
-  rootTimesRational,
-  splitBesideRoot,
-  expandBrackets,
-  halfAngleTangent,
-  exponentialTimesRational,
-  anyInner,
-  shorterFraction,
-  rootConjugate,
-  eulerSubstitution,
-  removeOneRoot,
-  mergeRoots,
-  anyTrigSubstitution,
-  logarithmInner,
-  denominatorParts,
-  cancellingParts,
-  hyperbolicAsExponential,
-  sinesAndCosines,
-  logOfProduct,
-  shiftedArgument,
-];
+const RATIONAL = {
+  usual: [
+    ...FIRST,
+    singleFraction,
+    ...QUADRATIC,
+    powerOfX,
+    longDivision,
+    trigSubstitution,
+    repeatedDenominator,
+    partialFractions,
+    surdFactors,
+    expandBrackets,
+  ],
+  last: [shiftedVariable],
+};
+
+const GENERAL = {
+  usual: [
+    ...FIRST,
+    unknownSign,
+    trigPowers,
+    productToSum,
+    cyclicParts,
+    logOrInverseParts,
+    linearInner,
+    commonBase,
+    splitExponent,
+    hyperbolicBesideExponential,
+    halfAngleSquare,
+    commonAngle,
+    trigConjugate,
+    waveQuotient,
+    auxiliaryAngle,
+    sumOfWaves,
+    ...QUADRATIC,
+    trigSubstitution,
+    rationalize,
+    simplifyRoot,
+    powerOfX,
+    rationalizeByRatio(3),
+    exponentialInner,
+    bySymmetry,
+    polynomialParts,
+    quotientByRoot,
+    rootTimesRational,
+    splitBesideRoot,
+    expandBrackets,
+    halfAngleTangent,
+    exponentialTimesRational,
+  ],
+  last: [
+    anyInner,
+    shorterFraction,
+    eulerSubstitution,
+    rootConjugate,
+    removeOneRoot,
+    mergeRoots,
+    rationalizeByRatio(2),
+    anyTrigSubstitution,
+    logarithmInner,
+    denominatorParts,
+    hyperbolicAsExponential,
+    sinesAndCosines,
+    logOfProduct,
+    shiftedVariable,
+  ],
+};
 
 function ladderFor(f) {
-  if (!C.isOne(f) && f.kind !== 'add' && !C.factorsOf(f).every(hasX)) return [constantFactor];
+  if (f.kind === 'add') return SUM;
+  if (!C.isOne(f) && !C.factorsOf(f).every(hasX)) return { usual: [constantFactor], last: [] };
   return isRational(f) ? RATIONAL : GENERAL;
 }
 
@@ -121,6 +137,7 @@ function ladderFor(f) {
 export function search(integrand) {
   const results = new Map();
   const inProgress = new Set();
+  let lastResorts = 0;
 
   function solve(f, range) {
     const key = `${range}${f.key}`;
@@ -129,7 +146,14 @@ export function search(integrand) {
     spend(C.size(f) * 2);
     inProgress.add(f.key);
     const goal = { f, range, solve: (g, within = range) => solve(g, within) };
-    const plan = firstFound(ladderFor(f), (technique) => ifDefined(() => technique(goal)));
+    const attempt = (technique) => ifDefined(() => technique(goal));
+    const { usual, last } = ladderFor(f);
+    let plan = firstFound(usual, attempt);
+    if (!plan && lastResorts < MAX_LAST_RESORTS) {
+      lastResorts++;
+      plan = firstFound(last, attempt);
+      lastResorts--;
+    }
     inProgress.delete(f.key);
     results.set(key, plan);
     return plan;

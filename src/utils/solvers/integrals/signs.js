@@ -3,9 +3,10 @@ import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
 import { approximateRoots, squareFreeParts } from '../../algebra/factorPolynomial.js';
+import { asRationalFunction } from '../../algebra/fractions.js';
 import * as P from '../../algebra/polynomial.js';
 import { FUNCTIONS, realPower } from '../../expr/functions.js';
-import { X, hasX, isPolynomial, isRoot, partsWhere, powerOf, square } from './shapes.js';
+import { X, coefficients, hasX, isPolynomial, isRational, isRoot, partsWhere, powerOf, square } from './shapes.js';
 
 export const ALL_REALS = [-Infinity, Infinity];
 const INCREASING = new Set(['atan', 'sinh', 'tanh', 'asinh', 'ln', 'log']);
@@ -53,7 +54,11 @@ export function rangeOf(a, range) {
   if (a.kind === 'pow') return powerRange(a.args, range);
   if (a.kind === 'fn') return callRange(a, range);
   const ranges = a.args.map((arg) => rangeOf(arg, range));
-  return ranges.reduce(a.kind === 'mul' ? times : (p, q) => span([p[0] + q[0], p[1] + q[1]]));
+  if (a.kind === 'mul') return ranges.reduce(times);
+  const [low, high] = ranges.reduce((p, q) => span([p[0] + q[0], p[1] + q[1]]));
+  const [c, b, lead] = (a.args.length > 2 && low < 0 && coefficients(a, 2)?.map((size) => C.toNumber(size))) || [];
+  const vertex = c - (b * b) / (4 * lead);
+  return [lead > 0 && vertex > 1e-9 * c ? vertex : low, high];
 }
 
 const needsNonNegative = (a) => (isRoot(a) && Q.hasEvenDenominator(a.args[1].value)) || C.isFn(a, 'ln');
@@ -68,7 +73,10 @@ function realRoots(p) {
 
 /** Tries a point between each two neighbouring roots of the polynomial and of the conditions on x. */
 function polynomialSign(p, conditions, [low, high]) {
-  const limits = conditions.map((condition) => P.fromCanonical(condition, X)).filter((limit) => limit?.length > 1);
+  const limits = conditions
+    .flatMap((condition) => (isRational(condition) && asRationalFunction(condition, X)) || [])
+    .map(({ numerator, denominator }) => P.mul(numerator, denominator))
+    .filter((limit) => limit.length > 1);
   const inside = [p, ...limits].flatMap(realRoots).filter((root) => root > low && root < high);
   const reach = 2 * Math.max(1, ...[low, high, ...inside].filter(Number.isFinite).map(Math.abs));
   const cuts = [Math.max(low, -reach), ...inside.sort((a, b) => a - b), Math.min(high, reach)];

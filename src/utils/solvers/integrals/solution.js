@@ -1,8 +1,10 @@
 // The indefinite integral as a calculator's solution.
+import * as C from '../../algebra/canonical.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { derive } from '../../steps/derivation.js';
 import { toPlain } from '../../notation/plain.js';
+import { gapWarnings } from './gaps.js';
 import { findAntiderivative } from './index.js';
 import { methodOf } from './methods.js';
 
@@ -21,9 +23,10 @@ function notFound(tree) {
 export function solveIntegral({ tree, variable }) {
   const found = findAntiderivative(tree, variable);
   if (!found) return notFound(tree);
-  const { antiderivative, steps, method } = found;
+  const { antiderivative, canonical, steps, method } = found;
   const constant = W.sym(variable === 'C' ? 'K' : 'C');
-  const answer = W.add(...(antiderivative.type === 'add' ? antiderivative.args : [antiderivative]), constant);
+  const terms = antiderivative.type === 'add' ? antiderivative.args : [antiderivative];
+  const answer = C.isZero(canonical) ? constant : W.add(...terms, constant);
   const last = derive(antiderivative, { claim: 'antiderivative', variable, where: { [constant.name]: W.num(0) } });
   last.step('integral.step.addConstant', { constant }, answer);
   return {
@@ -31,6 +34,7 @@ export function solveIntegral({ tree, variable }) {
     steps: [...steps, ...last.steps],
     results: [{ math: answer }],
     answer,
+    warnings: gapWarnings(tree, found, variable),
     viz: { kind: 'tangent', tree: antiderivative, variable, order: 1, derivative: tree, antiderivative: true },
   };
 }

@@ -6,15 +6,15 @@ import { differentiate } from '../../algebra/differentiate.js';
 import { expand } from '../../algebra/expand.js';
 import { together } from '../../algebra/fractions.js';
 import * as W from '../../expr/written.js';
+import { substituted } from './changeOfVariable.js';
 import { coreOf, inPowersOf, strideOf, withCore, withPolynomial } from './inTermsOf.js';
 import { lowestTerms } from './lowestTerms.js';
-import { substituted } from './plans.js';
 import {
   U,
   X,
   firstFound,
-  hasPart,
   hasX,
+  inverse,
   isAlgebraic,
   isExponential,
   isLinear,
@@ -26,27 +26,27 @@ import {
   powerOf,
   separate,
 } from './shapes.js';
-import { rangeOf } from './signs.js';
 import { table } from './table.js';
-import { hasTrig } from './trigForms.js';
+import { hasTrig, inSinesAndCosines } from './trigForms.js';
 
 const MAX_TRIES = 2;
 const LOWEST_POWER_WORTH_KEEPING = 3;
 
 export const backToX = (a) => C.substitute(a, U, X);
 
-/** u = …, du = … dx */
-export const definitionOf = (outer, next, inner, slope = differentiate(inner, X)) => [
-  W.eq(next.symbol, outer.show(inner)),
-  W.eq(next.differential(C.ONE), outer.differential(slope)),
-];
+/** u = …, du = … dx, and that again without its constant factor. */
+export function definitionOf(outer, next, inner, slope = differentiate(inner, X)) {
+  const facts = [W.eq(next.symbol, outer.show(inner)), W.eq(next.differential(C.ONE), outer.differential(slope))];
+  const [constant, rest] = C.splitConstant(slope, X);
+  return C.isOne(constant) ? facts : [...facts, W.eq(next.differential(inverse(constant)), outer.differential(rest))];
+}
 
 /** The plan for u = inner, given the new integrand in U. `solved` is [a function of x, what it is in U], if needed. */
 export function substitute(goal, inner, integrand, { rule, method = 'substitution', solved, slope, back } = {}) {
   return substituted(goal, {
     inner,
     integrand: backToX(integrand),
-    range: rangeOf(inner, goal.range),
+
     back,
     method: isLinear(inner) && !solved ? undefined : method,
     introduce(outer, next) {
@@ -69,10 +69,13 @@ function candidatesIn(f) {
   return [...found.values()];
 }
 
-/** Cancels the brackets that differ only by a constant factor. */
+/** Cancels factors that are equal but written differently: cot x and cos x/sin x, or 2x + 2 and x + 1. */
 function cancelled(a) {
-  const [moving, rest] = separate(a, hasX);
-  if (C.contains(moving, U) || !C.factorsOf(moving).some((factor) => C.baseOf(factor).kind === 'add')) return a;
+  const [written, rest] = separate(a, hasX);
+  if (C.contains(written, U)) return a;
+  const moving = written.kind === 'mul' ? inSinesAndCosines(written) : written;
+  if (!hasX(moving)) return C.mul(rest, moving);
+  if (!C.factorsOf(moving).some((factor) => C.baseOf(factor).kind === 'add')) return a;
   const aligned = C.factorsOf(together(moving)).map((factor) => {
     const [base, exponent] = [C.baseOf(factor), C.exponentOf(factor)];
     const isTurned = base.kind === 'add' && C.isInteger(exponent) && C.looksNegative(base.args[0]);
@@ -114,7 +117,9 @@ const difficulty = (a) =>
   (a.kind === 'pow' && a.args[0].kind === 'add' ? 5 : 1) + a.args.reduce((sum, arg) => sum + difficulty(arg), 0);
 
 function easiestFirst(goal, options) {
-  const cost = ({ integrand }) => difficulty(C.splitConstant(integrand, U)[1]);
+  // Of u = tan x and u = sec x, which both suit tan x sec²x, books take the first.
+  const cost = ({ g, integrand }) =>
+    difficulty(C.splitConstant(integrand, U)[1]) + (/^(sec|csc)/.test(g.key) ? 0.5 : 0);
   const ranked = options.length > 1 ? [...options].sort((a, b) => cost(a) - cost(b)) : options;
   return firstFound(ranked.slice(0, MAX_TRIES), ({ g, integrand, slope, solved }) =>
     substitute(goal, g, integrand, { slope, solved, rule: solved && 'integral.substitution.solved' }),
@@ -168,15 +173,15 @@ export function anyInner(goal) {
   );
 }
 
-/** x sin(x + 1)², x²e^(x + 3)/…: shifts x so that a function's argument is a bare letter. */
-export function shiftedArgument(goal) {
-  const isArgument = (g) => hasPart(goal.f, (part) => part.kind === 'fn' && C.equals(part.args[0], g));
-  const trial = trialsOf(goal.f).find(({ g }) => isLinear(g) && isArgument(g));
+/** x²/(πx + 1) and x ln²(x + 1): u for the one linear function that stands inside something. */
+export function shiftedVariable(goal) {
+  const [trial, ...others] = trialsOf(goal.f).filter(({ g }) => isLinear(g) && !C.factorsOf(goal.f).includes(g));
+  if (others.length) return undefined;
   const solved = trial && solvedForCore(trial);
   return solved && easiestFirst(goal, [solved]);
 }
 
-function inSteps(goal, base, rule, method, isWanted) {
+function inSteps(goal, base, isWanted) {
   const quotient = C.div(C.mul(goal.f, base), differentiate(base, X));
   const stride = strideOf(quotient, base);
   if (!stride || Q.isZero(stride) || !isWanted(stride)) return undefined;
@@ -184,17 +189,16 @@ function inSteps(goal, base, rule, method, isWanted) {
   const inU = inPowersOf(quotient, base, stride, U);
   if (!inU) return undefined;
   const integrand = lowestTerms(backToX(C.div(inU, C.mul(C.num(stride), U))));
-  return substitute(goal, inner, integrand, { rule, method });
+  return substitute(goal, inner, integrand, { rule: 'integral.substitution.power' });
 }
 
 /** u = xᵏ, where f·x is a function of xᵏ alone. */
-export const powerOfX = (goal) =>
-  inSteps(goal, X, 'integral.substitution.power', 'substitution', (stride) => Q.toNumber(stride) > 1);
+export const powerOfX = (goal) => inSteps(goal, X, (stride) => Q.toNumber(stride) > 1);
 
 /** u = eᵏˣ, where x occurs only in powers of it. */
 export function exponentialInner(goal) {
   const [first] = partsWhere(goal.f, (part) => isExponential(part) && isLinear(part.args[1]));
-  return first && inSteps(goal, C.pow(first.args[0], X), 'integral.substitution.power', 'exponential', () => true);
+  return first && inSteps(goal, C.pow(first.args[0], X), () => true);
 }
 
 /** u = ln x, so that x = eᵘ. */

@@ -13,35 +13,45 @@ import { generalPolynomial, nameUnknowns } from './unknowns.js';
 const termCount = (p) => p.filter((coefficient) => !Q.isZero(coefficient)).length;
 const isEven = (p) => p.every((coefficient, i) => i % 2 === 0 || Q.isZero(coefficient));
 
-/** (Ax² + B)/(x⁴ + px² + q) as two pieces {below, top}, where `top` lists its coefficients from the highest. */
-function biquadraticPieces([q, , p], [B, , A = C.ZERO]) {
+/** (Ax² + B)/(x⁴ + px² + q) with p² > 4q, as two pieces {below, top}. `top` lists coefficients, highest first. */
+function piecesInSquare([q, , p], [B, , A = C.ZERO]) {
   const discriminant = C.sub(square(p), C.mul(C.num(4), q));
-  if (C.constantSign(discriminant) > 0)
-    return [C.ONE, C.MINUS_ONE].map((sign) => {
-      const gap = C.mul(sign, C.sqrt(discriminant));
-      const root = C.add(C.div(C.sub(gap, p), C.TWO));
-      return { below: C.sub(square(X), root), top: [expand(C.div(C.add(C.mul(A, root), B), gap))] };
-    });
-  const s = C.sqrt(q);
-  const k = C.sqrt(C.sub(C.mul(C.TWO, s), p));
-  const constant = C.div(B, C.mul(C.TWO, s));
-  return [k, C.neg(k)].map((middle) => ({
-    below: C.add(square(X), C.mul(middle, X), s),
-    top: [expand(C.div(C.sub(C.mul(C.TWO, constant), A), C.mul(C.TWO, middle))), constant],
-  }));
+  if (C.constantSign(discriminant) <= 0) return undefined;
+  return [C.ONE, C.MINUS_ONE].map((sign) => {
+    const gap = C.mul(sign, C.sqrt(discriminant));
+    const root = C.add(C.div(C.sub(gap, p), C.TWO));
+    return { below: C.sub(square(X), root), top: [expand(C.div(C.add(C.mul(A, root), B), gap))] };
+  });
 }
 
-function biquadratic(goal, { numerator, denominator }) {
+/** The same for a quartic that is (x² + px + s)(x² + qx + s), as x⁴ + 1 and x⁴ + x³ + x² + x + 1 are. */
+function piecesWithSameEnd([d, c, b, a], [n0, n1 = C.ZERO, n2 = C.ZERO, n3 = C.ZERO]) {
+  const s = C.isZero(a) ? C.isZero(c) && C.constantSign(d) > 0 && C.sqrt(d) : C.div(c, a);
+  const discriminant = s && C.equals(square(s), d) && C.sub(square(a), C.mul(C.num(4), C.sub(b, C.mul(C.TWO, s))));
+  if (!discriminant || C.constantSign(discriminant) <= 0) return undefined;
+  return [C.ONE, C.MINUS_ONE].map((sign) => {
+    const gap = C.mul(sign, C.sqrt(discriminant));
+    const p = C.add(C.div(C.add(a, gap), C.TWO));
+    const ends = C.div(n0, s);
+    const top = [C.sub(C.add(ends, C.mul(p, n3)), n2), C.sub(C.add(C.mul(s, n3), C.mul(p, ends)), n1)];
+    return { below: C.add(square(X), C.mul(p, X), s), top: top.map((part) => expand(C.div(part, gap))) };
+  });
+}
+
+function twoQuadratics(goal, { numerator, denominator }) {
   const lead = Q.inverse(P.leading(denominator));
   const [top, bottom] = [numerator, denominator].map((p) => P.scale(p, lead));
-  const pieces = biquadraticPieces(bottom.map(C.num), top.map(C.num));
+  const sides = [bottom.map(C.num), top.map(C.num)];
+  const pieces = (isEven(bottom) && isEven(top) && piecesInSquare(...sides)) || piecesWithSameEnd(...sides);
+  if (!pieces) return undefined;
   const terms = pieces.map(({ below, top: [first, second] }) => {
     if (!second || C.isZero(first)) return C.div(second ?? first, below);
+    if (first.kind === 'add') return C.div(C.add(C.mul(first, X), second), below);
     return C.mul(first, C.div(C.add(X, expand(C.div(second, first))), below));
   });
   return splitInto(goal, terms, 'partialFractions', (sheet) => {
     const product = W.mul(...pieces.map(({ below }) => sheet.show(below)));
-    sheet.note('integral.fraction.surdFactors', {}, W.eq(sheet.show(polynomialOf(bottom)), product));
+    sheet.note('integral.fraction.factor', {}, W.eq(sheet.show(polynomialOf(bottom)), product));
     const { letters, options, valueOf } = nameUnknowns(
       sheet,
       pieces.flatMap((piece) => piece.top),
@@ -57,14 +67,17 @@ function biquadratic(goal, { numerator, denominator }) {
   });
 }
 
-/** u = (x + shift)/scale */
-function moved(goal, { top, denominator }, shift, scale, rule) {
+/** u = (x + shift)/scale, which takes x³ − 2 to u³ − 1, and a symmetric quartic to an even one. */
+function moved(goal, { top, denominator }, shift, scale) {
   const x = C.sub(C.mul(scale, U), shift);
   const [constant, rest] = [denominator[0], polynomialOf(denominator)];
   const size = C.isOne(scale) ? C.ONE : C.num(Q.abs(constant));
   const [above, below] = [top, C.div(rest, size)].map((side) => expand(C.substitute(side, X, x)));
   const inner = C.div(C.add(X, shift), scale);
-  return substitute(goal, inner, C.div(C.mul(scale, above), C.mul(size, below)), { rule, solved: [X, x] });
+  return substitute(goal, inner, C.div(C.mul(scale, above), C.mul(size, below)), {
+    rule: 'integral.substitution.solved',
+    solved: [X, x],
+  });
 }
 
 export function surdFactors(goal) {
@@ -74,7 +87,8 @@ export function surdFactors(goal) {
   const degree = P.degree(denominator);
   if (degree < 3 || P.degree(numerator) >= degree || Q.isZero(denominator[0])) return undefined;
   const isBiquadratic = degree === 4 && isEven(denominator);
-  if (isBiquadratic && isEven(numerator)) return biquadratic(goal, fraction);
+  const split = degree === 4 && twoQuadratics(goal, fraction);
+  if (split) return split;
 
   const isBinomial = termCount(denominator) === 2;
   if ((isBiquadratic || isBinomial) && termCount(numerator) > 1) {
@@ -82,10 +96,9 @@ export function surdFactors(goal) {
     return splitInto(goal, terms, 'partialFractions');
   }
   const ratio = Q.abs(Q.div(denominator[0], P.leading(denominator)));
-  if (isBinomial && !Q.isOne(ratio))
-    return moved(goal, fraction, C.ZERO, C.pow(C.num(ratio), C.ratio(1, degree)), 'integral.fraction.scale');
+  if (isBinomial && !Q.isOne(ratio)) return moved(goal, fraction, C.ZERO, C.pow(C.num(ratio), C.ratio(1, degree)));
   if (degree !== 4 || Q.isZero(denominator[3])) return undefined;
   const shift = Q.div(denominator[3], Q.mul(Q.of(4), denominator[4]));
   const isSymmetric = Q.isZero(P.valueAt(P.derivative(denominator), Q.neg(shift)));
-  return isSymmetric ? moved(goal, fraction, C.num(shift), C.ONE, 'integral.substitution.solved') : undefined;
+  return isSymmetric ? moved(goal, fraction, C.num(shift), C.ONE) : undefined;
 }

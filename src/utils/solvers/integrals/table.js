@@ -29,6 +29,7 @@ const REVERSED = entries([
 const QUOTED = entries([
   [call('sec'), logOfSize(C.add(call('sec'), call('tan')))],
   [call('csc'), logOfSize(C.sub(call('csc'), call('cot')))],
+  [inverse(C.mul(X, C.sqrt(C.sub(square(X), C.ONE)))), C.fn('asec', C.abs(X))],
   [call('sech'), C.fn('atan', call('sinh'))],
   [call('csch'), logOfSize(C.fn('tanh', C.div(X, C.TWO)))],
 ]);
@@ -81,9 +82,9 @@ function exponentialRule(f) {
 }
 
 /** Takes an integrand without a constant factor. */
-export function table({ f }) {
+export function table({ f, range }) {
   if (C.isOne(f)) return byRule(f, X, 'integral.table.constant');
-  const reversed = REVERSED.get(f.key);
+  const reversed = range?.[0] >= 0 && C.equals(f, inverse(X)) ? call('ln') : REVERSED.get(f.key);
   if (reversed) return byRule(f, reversed, 'integral.table.reversed', () => ({ f, value: reversed }));
   if (QUOTED.has(f.key)) return byRule(f, QUOTED.get(f.key), 'integral.table.quoted');
   return isPowerOfX(f) ? powerRule(f) : (squareForm(f) ?? exponentialRule(f));

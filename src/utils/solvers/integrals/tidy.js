@@ -2,30 +2,29 @@
 import * as C from '../../algebra/canonical.js';
 import { collectTerms, factorGroups } from './likeTerms.js';
 import { hasX } from './shapes.js';
-import { simplifyArguments, simplifyLogarithms, mergeLogarithms } from './tidyCalls.js';
+import { mergeLogarithms, simplifyArguments, simplifyLogarithms } from './tidyCalls.js';
 import { removeJumps, undoInverses, useIdentities } from './tidyTrig.js';
 
 const dropConstants = (a) => C.add(...C.termsOf(a).filter(hasX));
 
 const STAGES = [
-  ['integral.tidy.inverse', undoInverses],
-  ['integral.tidy.identities', useIdentities],
+  ['integral.tidy.identities', (value) => useIdentities(undoInverses(value))],
   ['integral.tidy.inside', simplifyArguments],
   ['integral.tidy.logs', simplifyLogarithms],
   ['integral.tidy.collect', collectTerms],
   ['integral.tidy.constant', dropConstants],
-  ['integral.tidy.mergeLogs', mergeLogarithms],
+  ['integral.step.laws', mergeLogarithms],
   ['integral.tidy.factor', factorGroups],
   ['integral.tidy.jumps', removeJumps],
 ];
-const WITHIN_SEARCH = STAGES.slice(0, 6);
+const WITHIN_SEARCH = STAGES.slice(0, 5);
 
 /** The stages that change `value`, as [{rule, value}]. */
 export function tidyStages(value, range, integrand, stages = STAGES) {
   const found = [];
   let current = value;
   for (const [rule, change] of stages) {
-    const next = change(current, range, integrand);
+    const next = change(current, { range, integrand });
     if (!C.equals(next, current)) found.push({ rule, value: next });
     current = next;
   }

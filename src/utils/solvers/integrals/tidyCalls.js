@@ -2,34 +2,70 @@
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
+import { splitCommonFactor } from '../../algebra/fractions.js';
 import { lowestTerms } from './lowestTerms.js';
-import { X, hasX, isExponential, isRoot, replaceParts, smallest } from './shapes.js';
+import { timesTerms } from './plans.js';
+import { X, hasPart, hasX, isExponential, isLogOrInverse, isRoot, powerOf, replaceParts, smallest } from './shapes.js';
 import { signOf } from './signs.js';
+import { hasTrig, inSinesAndCosines } from './trigForms.js';
 
-const shortest = (a) => (a.kind === 'sym' ? a : smallest([a, expand(a), lowestTerms(a)]));
+const isNested = (a) => hasPart(a, (part) => part.kind === 'add' && part.args.some(hasDenominator));
+const hasDenominator = (term) =>
+  !Q.isInteger(C.coefficientOf(term)) || C.factorsOf(term).some((factor) => powerOf(factor) < 0);
 
 /** arctan((x + ½)/(√3/2)) has the argument (2x + 1)/√3. */
-export const simplifyArguments = (value) =>
+export const simplifyArguments = (value, { integrand }) =>
   replaceParts(value, (part) => {
-    if (part.kind !== 'fn' || !part.name.startsWith('a') || part.name === 'abs') return undefined;
+    if (!isLogOrInverse(part) || part.name === 'ln' || !hasPart(part, isSum)) return undefined;
+    if (C.contains(integrand, part)) return part;
     const [argument] = part.args;
-    const hasFraction = /\d\/\d/.test(C.splitConstant(argument, X)[1].key);
-    return C.fn(part.name, hasFraction ? lowestTerms(argument) : shortest(argument));
+    const forms = [argument, lowestTerms(argument), expand(argument)].filter((form) => !isNested(form));
+    return forms.length ? C.fn(part.name, smallest(forms)) : part;
   });
 
-const withoutBars = (a) => replaceParts(a, (part) => (C.isFn(part, 'abs') ? part.args[0] : undefined));
+const isSum = (a) => a.kind === 'add';
+
+/** What a logarithm is taken of, without its bars. */
 const insideOf = (log) =>
   C.mul(
-    ...C.factorsOf(log.args[0]).map((factor) => (C.isFn(C.baseOf(factor), 'abs') ? withOuterBarsOff(factor) : factor)),
+    ...C.factorsOf(log.args[0]).map((factor) =>
+      C.isFn(C.baseOf(factor), 'abs') ? C.pow(C.baseOf(factor).args[0], C.exponentOf(factor)) : factor,
+    ),
   );
-const withOuterBarsOff = (factor) => C.pow(C.baseOf(factor).args[0], C.exponentOf(factor));
 
-/** ln|a|, without the bars where `a` keeps one sign. */
+/** ln|a|, without the bars if every factor of `a` keeps one sign. */
 function logOfSize(a, context) {
-  const sign = signOf(a, context);
-  if (sign) return C.fn('ln', sign > 0 ? a : C.neg(a));
-  const isTurned = a.kind === 'add' && a.args.every(C.looksNegative);
-  return C.fn('ln', C.abs(isTurned ? C.neg(a) : a));
+  let needsBars = false;
+  const factors = C.factorsOf(a).map((factor) => {
+    const base = C.isInteger(C.exponentOf(factor)) ? C.baseOf(factor) : factor;
+    const sign = signOf(base, context);
+    needsBars ||= !sign && (base === factor || powerOf(factor) % 2 !== 0);
+    const isTurned = sign ? sign < 0 : isSum(base) && base.args.every(C.looksNegative);
+    return isTurned ? C.pow(C.neg(base), base === factor ? C.ONE : C.exponentOf(factor)) : factor;
+  });
+  // One pair of bars goes round the whole, though the canonical form would split them.
+  return C.fn('ln', needsBars ? C.branch('fn', [C.mul(...factors)], 'abs') : C.mul(...factors));
+}
+
+/** 2x − √2 is a constant times √2x − 1. */
+function withFewestSurds(sum) {
+  const surds = sum.args
+    .map((term) => C.withoutCoefficient(C.splitConstant(term, X)[0]))
+    .filter((surd) => !C.isOne(surd));
+  const weight = (a) => C.size(a) + a.args.filter((term) => !Q.isOne(Q.abs(C.coefficientOf(term)))).length / 4;
+  const forms = surds.map((surd) => splitCommonFactor(expand(C.div(sum, surd)))[1]).filter(isSum);
+  return forms.reduce((best, form) => (weight(form) < weight(best) ? form : best), sum);
+}
+
+/** `a` as a product without constant factors or fractions within fractions. */
+function plainProduct(a) {
+  const [, product] = C.splitConstant(isNested(a) ? lowestTerms(a) : a, X);
+  const plain = (base) => (isSum(base) ? withFewestSurds(base) : base);
+  return C.mul(
+    ...C.factorsOf(product).map((factor) =>
+      C.isInteger(C.exponentOf(factor)) ? C.pow(plain(C.baseOf(factor)), C.exponentOf(factor)) : factor,
+    ),
+  );
 }
 
 /** A term as [coefficient, logarithm], if it is a constant multiple of one. */
@@ -38,50 +74,51 @@ function asLogarithm(term) {
   return log && C.isFn(log, 'ln') ? [coefficient, log] : [];
 }
 
-function plainerLogarithm(log, range) {
-  const inside = insideOf(log);
-  const context = { f: log, range };
-  const isCompound =
-    inside.kind === 'add' && inside.args.some((term) => term.key.includes('/') || term.key.includes(',-'));
-  const [, product] = C.splitConstant(isCompound ? lowestTerms(inside) : inside, X);
+function plainLogarithm(inside, context) {
+  const product = plainProduct(inside);
   if (!hasX(product)) return C.ZERO;
   const factors = C.factorsOf(product);
   if (factors.length > 1 && !factors.some((factor) => isRoot(factor) || isExponential(factor)))
-    return logOfSize(smallest([inside, product]), context);
-  const isShorter = factors.length === 1 || C.size(product) <= C.size(inside);
-  if (!isShorter) return logOfSize(inside, context);
-  return C.add(
-    ...factors.map((factor) =>
-      C.isNum(C.exponentOf(factor))
-        ? C.mul(C.exponentOf(factor), logOfSize(C.baseOf(factor), context))
-        : logOfSize(factor, context),
-    ),
-  );
+    return logOfSize(product, context);
+  const logOfFactor = (factor) =>
+    C.isNum(C.exponentOf(factor))
+      ? C.mul(C.exponentOf(factor), logOfSize(C.baseOf(factor), context))
+      : logOfSize(factor, context);
+  return C.add(...factors.map(logOfFactor));
 }
 
 /** Drops constant factors and needless bars from logarithms, and brings powers in front. */
-export function simplifyLogarithms(value, range, integrand) {
+export function simplifyLogarithms(value, { range, integrand }) {
+  const context = { f: value, range };
   const terms = C.termsOf(value).map((term) => {
     const [coefficient, log] = asLogarithm(term);
-    if (!log || (integrand && C.contains(integrand, log))) return term;
-    return C.add(...C.termsOf(plainerLogarithm(log, range)).map((part) => C.mul(coefficient, part)));
+    if (log && !C.contains(integrand, log))
+      return C.add(...timesTerms(coefficient, C.termsOf(plainLogarithm(insideOf(log), context))));
+    const hasBars = (part) => C.isFn(part, 'ln') && C.isFn(part.args[0], 'abs');
+    return replaceParts(term, (part) => (hasBars(part) ? logOfSize(insideOf(part), context) : undefined));
   });
   return C.add(...terms);
 }
 
 /** k ln|a| − k ln|b| is k ln|a/b|. */
-export function mergeLogarithms(value) {
+export function mergeLogarithms(value, { range, integrand }) {
   const logs = C.termsOf(value)
     .map((term) => [term, ...asLogarithm(term)])
-    .filter(([, coefficient]) => coefficient);
-  if (logs.length < 2) return value;
-  for (const [term, coefficient, log] of logs) {
-    const [other, , otherLog] = logs.find(([, size]) => C.equals(size, C.neg(coefficient))) ?? [];
-    if (!other || Q.sign(C.coefficientOf(coefficient)) < 0 || (logs.length > 2 && C.isNum(coefficient))) continue;
+    .filter(([, , log]) => log && insideOf(log).kind !== 'mul' && !C.contains(integrand, log));
+  const isAmongOthers = logs.length > 2;
+  return logs.reduce((sum, [term, coefficient, log]) => {
+    const partners = logs.filter(([, size]) => C.equals(size, C.neg(coefficient)));
+    const rivals = logs.filter(([, size]) => C.equals(size, coefficient));
+    if (partners.length !== 1 || rivals.length !== 1 || C.looksNegative(coefficient)) return sum;
+    const [[other, , otherLog]] = partners;
+    if (isAmongOthers && C.size(log) !== C.size(otherLog)) return sum;
     const quotient = C.div(insideOf(log), insideOf(otherLog));
-    const hasBars = [log, otherLog].some(({ args }) => withoutBars(args[0]) !== args[0]);
-    const merged = C.mul(coefficient, C.fn('ln', hasBars ? C.branch('fn', [quotient], 'abs') : quotient));
-    return C.add(value, C.neg(term), C.neg(other), merged);
-  }
-  return value;
+    const forms = hasTrig(quotient) ? [quotient, plainProduct(inSinesAndCosines(quotient))] : [quotient];
+    return C.add(
+      sum,
+      C.neg(term),
+      C.neg(other),
+      C.mul(coefficient, plainLogarithm(smallest(forms), { f: value, range })),
+    );
+  }, value);
 }

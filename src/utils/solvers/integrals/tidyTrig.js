@@ -42,7 +42,8 @@ export function useIdentities(value) {
     const squared = C.mapArgs(term, (part) => replaceParts(part, asOneSquare));
     const isNested = hasPart(squared, (part) => part.kind === 'add' && hasTrig(part)) && squared.kind !== 'fn';
     const forms = [squared, compactTrig(squared)];
-    return smallest(isNested ? [...forms, compactTrig(lowestTerms(inSinesAndCosines(squared)))] : forms);
+    if (isNested) forms.push(compactTrig(lowestTerms(inSinesAndCosines(squared))));
+    return smallest(forms);
   });
 }
 

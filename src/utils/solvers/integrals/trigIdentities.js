@@ -10,10 +10,13 @@ import {
   X,
   coefficients,
   firstFound,
+  hasPart,
   hasX,
   inverse,
   isCounting,
+  isExponential,
   isLinear,
+  isPolynomial,
   isRoot,
   partsWhere,
   powerOf,
@@ -128,7 +131,7 @@ export function commonSlope(calls) {
   return isSmall ? C.mul(unit, C.abs(slopes[0])) : undefined;
 }
 
-function rewrittenByIdentities(goal, pairs, rule) {
+export function rewrittenByIdentities(goal, pairs, rule) {
   const g = replaceParts(goal.f, (part) => pairs.find(([left]) => C.equals(left, part))?.[1]);
   return rewritten(goal, g, 'trigIdentity', (sheet) =>
     sheet.rewrite(rule, { identity: W.list(...pairs.map(([left, right]) => identity(sheet, left, right))) }, g),
@@ -153,9 +156,11 @@ function asOnePlusWave(sum) {
   return fits && Math.abs(sign) === 1 ? { scale: constant, sign, wave } : undefined;
 }
 
-/** Roots of 1 ± cos θ and 1 ± sin θ, which are twice a square. */
-export function rootOfHalfAngle(goal) {
-  return firstFound(partsWhere(goal.f, isRoot), ({ args: [sum] }) => {
+/** 1 ± cos θ and 1 ± sin θ are twice a square, which helps under a root, and for a lone power of 1 ± cos θ. */
+export function halfAngleSquare(goal) {
+  const [, power] = separate(goal.f, isPolynomial);
+  const isLone = powerOf(power) < 0 && trigCallsIn(power).every((call) => roleOf(call) === 'cos');
+  return firstFound(isLone ? [power] : partsWhere(goal.f, isRoot), ({ args: [sum] }) => {
     const { scale, sign, wave } = asOnePlusWave(sum) ?? {};
     if (!wave) return undefined;
     const family = familyOf(wave);
@@ -190,6 +195,9 @@ export function sinesAndCosines(goal) {
   const g = inSinesAndCosines(goal.f);
   return C.equals(g, goal.f) ? undefined : rewrittenBy(goal, g, 'trigIdentity', 'integral.trig.definitions');
 }
+
+export const hyperbolicBesideExponential = (goal) =>
+  hasPart(goal.f, isExponential) ? hyperbolicAsExponential(goal) : undefined;
 
 export function hyperbolicAsExponential(goal) {
   const pairs = trigCallsIn(goal.f)

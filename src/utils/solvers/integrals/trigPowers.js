@@ -81,9 +81,12 @@ function halveAngles(goal, { sin, cos }, { family, angle }, m, n) {
     [square(cos), C.div(C.add(C.ONE, double.cos), C.TWO), (n - shared) / 2],
   ].filter(([, , count]) => count > 0);
   const lowered = C.mul(...identities.map(([, right, count]) => power(right, count)));
-  return rewritten(goal, lowered, 'trigEven', (sheet) => {
+  const isOpen = lowered.kind === 'mul' && C.splitConstant(lowered, X)[1].kind === 'add';
+  const terms = isOpen ? lowered : expand(lowered);
+  return rewritten(goal, terms, 'trigEven', (sheet) => {
     const used = W.list(...identities.map(([left, right]) => identity(sheet, left, right)));
     sheet.rewrite('integral.trig.halfAngle', { identity: used }, lowered);
+    sheet.rewrite('integral.step.expand', {}, terms);
   });
 }
 

@@ -6,14 +6,28 @@ import { differentiate } from '../../algebra/differentiate.js';
 import { expand } from '../../algebra/expand.js';
 import { splitFraction } from '../../algebra/fractions.js';
 import * as W from '../../expr/written.js';
+import { substituted } from './changeOfVariable.js';
 import { inPowersOf } from './inTermsOf.js';
 import { splitInto } from './linearity.js';
 import { lowestTerms } from './lowestTerms.js';
-import { substituted } from './plans.js';
-import { U, X, firstFound, hasX, isRational, isX, partsWhere, isRoot, replaceParts, square } from './shapes.js';
-import { ALL_REALS, rangeOf } from './signs.js';
-import { backToX, definitionOf } from './substitution.js';
+import {
+  U,
+  X,
+  firstFound,
+  hasPart,
+  hasX,
+  isRational,
+  isRoot,
+  isX,
+  partsWhere,
+  replaceParts,
+  separate,
+  square,
+} from './shapes.js';
+import { ALL_REALS } from './signs.js';
+import { backToX, definitionOf, substitute } from './substitution.js';
 import { CIRCULAR, familyOf, fromSineAndCosine, functionsOf, roleOf, trigCallsIn } from './trigForms.js';
+import { rewrittenByIdentities } from './trigIdentities.js';
 import { scaled } from './worksheet.js';
 
 /** The family, where every trigonometric call belongs to it and is of plain x. */
@@ -52,8 +66,8 @@ export function bySymmetry(goal) {
       substituted(goal, {
         inner,
         integrand,
-        range: rangeOf(inner, goal.range),
-        method: 'trigSymmetry',
+
+        method: 'trigOdd',
         introduce(outer, next) {
           const facts = [
             ...definitionOf(outer, next, inner),
@@ -93,6 +107,54 @@ export function waveQuotient(goal) {
       [across, slope],
     ].flatMap(([size, part]) => (C.isZero(size) ? [] : [scaled(size, W.group(sheet.show(part)))]));
     sheet.rewrite('integral.trig.waveQuotient', { bottom, slope }, W.div(W.add(...pieces), sheet.show(bottom)));
+  });
+}
+
+/** a sin x + b cos x is R cos(x − φ). It pays where φ is a standard angle and x occurs nowhere else. */
+export function auxiliaryAngle(goal) {
+  if (soleFamily(goal.f) !== CIRCULAR) return undefined;
+  const [sum] = partsWhere(goal.f, (part) => part.kind === 'add');
+  const [c, a, b] = (sum && waveCoefficients(sum, functionsOf(CIRCULAR, X))) || [];
+  if (!c || C.isZero(a) || C.isZero(b) || hasX(C.substitute(goal.f, sum, U))) return undefined;
+  const phase = C.fn('atan', C.div(a, b));
+  const amplitude = C.div(b, C.fn('cos', phase));
+  if (phase.key.includes('atan') || !(C.isZero(c) || C.isNum(amplitude))) return undefined;
+  const single = C.add(c, C.mul(amplitude, C.fn('cos', C.sub(X, phase))));
+  return rewrittenByIdentities(goal, [[sum, single]], 'integral.trig.identity');
+}
+
+/** u = sin x ± cos x, whose square is 1 ± 2 sin x cos x. Any a sin x + b cos x splits into the derivatives of the two. */
+export function sumOfWaves(goal) {
+  if (soleFamily(goal.f) !== CIRCULAR) return undefined;
+  const functions = functionsOf(CIRCULAR, X);
+  const { sin, cos } = functions;
+  const [top, rest] = separate(goal.f, (factor) => waveCoefficients(factor, functions));
+  const [c, a, b] = waveCoefficients(top, functions) ?? [];
+  if (!c || !C.isZero(c) || !hasPart(rest, isRoot)) return undefined;
+  const ways = [C.ONE, C.MINUS_ONE].flatMap((sign) => {
+    const share = C.div(C.sub(b, C.mul(sign, a)), C.TWO);
+    const product = C.mul(C.HALF, sign, C.sub(square(U), C.ONE));
+    const inner = C.add(sin, C.mul(sign, cos));
+    // With sin x = product/cos x, the cosine cancels wherever the two occur only as their product.
+    const inU = replaceParts(rest, (part) =>
+      C.equals(part, inner) ? U : part.key === sin.key ? C.div(product, cos) : undefined,
+    );
+    return C.isZero(share) ? [] : [{ share, inner, product, inU }];
+  });
+  if (ways.some(({ inU }) => hasX(inU))) return undefined;
+  if (ways.length === 1) {
+    const [{ share, inner, product, inU }] = ways;
+    const solved = [C.mul(sin, cos), product];
+    return substitute(goal, inner, C.mul(share, inU), { rule: 'integral.substitution.solved', solved });
+  }
+  const terms = ways.map(({ share, inner }) => C.mul(share, differentiate(inner, X), rest));
+  return splitInto(goal, terms, 'trigIdentity', (sheet) => {
+    const halves = W.add(...ways.map(({ share, inner }) => scaled(share, sheet.show(differentiate(inner, X)))));
+    sheet.rewrite(
+      'integral.trig.identity',
+      { identity: W.eq(sheet.show(top), halves) },
+      W.add(...terms.map(sheet.show)),
+    );
   });
 }
 

@@ -3,8 +3,8 @@ import * as C from '../../algebra/canonical.js';
 import { differentiate } from '../../algebra/differentiate.js';
 import { expand } from '../../algebra/expand.js';
 import * as W from '../../expr/written.js';
+import { substituted } from './changeOfVariable.js';
 import { lowestTerms } from './lowestTerms.js';
-import { substituted } from './plans.js';
 import {
   X,
   coefficients,
@@ -36,7 +36,7 @@ const FORMS = {
   sin: { root: 'cos', undo: 'asin', range: RIGHT_HALF, sides: (leg, root, a) => [leg, root, a] },
   cos: { root: 'sin', undo: 'acos', range: [0, Math.PI], sides: (leg, root, a) => [root, leg, a] },
   tan: { root: 'sec', undo: 'atan', range: RIGHT_HALF, sides: (leg, root, a) => [leg, a, root] },
-  sec: { root: 'tan', range: ALL_REALS, sides: (leg, root, a) => [root, a, leg] },
+  sec: { root: 'tan', undo: 'asec', range: ALL_REALS, sides: (leg, root, a) => [root, a, leg] },
 };
 
 /** sin 2θ and tan(θ/2) in terms of θ itself. */
@@ -62,7 +62,7 @@ function substituteAngle(goal, quadratic, put) {
   const rootInAngle = C.mul(a, ANGLE[root]);
   const [opposite, adjacent, hypotenuse] = sides(leg, C.sqrt(quadratic), a);
   const ratio = (call) => fromSineAndCosine(call, C.div(opposite, hypotenuse), C.div(adjacent, hypotenuse));
-  const angle = undo ? C.fn(undo, C.div(leg, a)) : C.fn('atan', ratio(ANGLE.tan));
+  const angle = C.fn(undo, C.div(put === 'sec' ? C.abs(leg) : leg, a));
   // For negative x, θ lies in the third quadrant, where tan θ is positive too. The answer differs by a constant.
   const halfTurn = C.mul(C.HALF, C.PI, C.sub(C.ONE, C.div(X, C.abs(X))));
 
@@ -77,29 +77,28 @@ function substituteAngle(goal, quadratic, put) {
     replaceParts(term, (part) => (isX(part) ? angle : roleOf(part) && isX(part.args[0]) ? ratio(part) : undefined));
 
   return substituted(goal, {
-    inner: undo ? angle : C.add(angle, halfTurn),
+    inner: put === 'sec' ? C.add(angle, halfTurn) : angle,
     integrand: compactTrig(lowestTerms(C.mul(inAngles, slope))),
     range,
     method: 'trigSubstitution',
     letters: ['θ', 'φ', 'α'],
-    back: (term) => C.add(...singleAngles(term).map(inX)),
+    back: (term) => singleAngles(term).map(inX),
     introduce(outer, next) {
       const put = W.eq(outer.symbol, next.show(x));
       const facts = W.lines(put, W.eq(outer.differential(C.ONE), next.differential(slope)));
       const inAngleAlone = { variable: next.letter, where: { [outer.letter]: next.show(x) } };
       outer.note('integral.trigSubstitution.choose', { quadratic, put }, facts, inAngleAlone);
-      const squares = W.eq(
-        outer.show(quadratic),
-        next.show(expand(C.substitute(quadratic, X, x))),
-        next.show(square(rootInAngle)),
-      );
-      const isRooted = hasPart(goal.f, isRoot);
-      const rooted = W.eq(outer.show(C.sqrt(quadratic)), next.show(rootInAngle));
-      outer.note(
-        isRooted ? 'integral.trigSubstitution.root' : 'integral.trigSubstitution.square',
-        { theta: next.symbol, positive: next.show(ANGLE[root]) },
-        isRooted ? W.lines(W.eq(...squares.args.slice(1)), rooted) : squares,
-      );
+      const substitutedIn = next.show(expand(C.substitute(quadratic, X, x)));
+      const squares = W.eq(outer.show(quadratic), substitutedIn, next.show(square(rootInAngle)));
+      outer.note('integral.trigSubstitution.square', {}, squares, inAngleAlone);
+      if (hasPart(goal.f, isRoot)) {
+        const params = { theta: next.symbol, positive: next.show(ANGLE[root]) };
+        outer.note(
+          'integral.trigSubstitution.root',
+          params,
+          W.eq(outer.show(C.sqrt(quadratic)), next.show(rootInAngle)),
+        );
+      }
     },
     writeBack(outer, next, terms, restore) {
       const single = terms.flatMap(singleAngles);
@@ -109,12 +108,12 @@ function substituteAngle(goal, quadratic, put) {
       if (calls.length) {
         const ratios = calls.map((call) => W.eq(next.show(call), outer.show(inX(call))));
         const params = { theta: next.symbol, opposite, adjacent, hypotenuse };
-        // Written from the angle's side, as only there is each side defined wherever the other is.
+
         outer.note('integral.trigSubstitution.triangle', params, W.lines(...ratios));
       }
-      const hasAngle = single.some(hasBareAngle);
-      const rule = hasAngle ? 'integral.trigSubstitution.backWithAngle' : 'integral.trigSubstitution.back';
-      return outer.finish(rule, { x: outer.symbol, angle: W.eq(next.symbol, outer.show(angle)) }, restore(single));
+      if (!single.some(hasBareAngle))
+        return outer.finish('integral.substitution.rewrite', { u: outer.symbol }, restore(single));
+      return outer.finish('integral.substitution.back', { u: next.symbol, inner: angle }, restore(single));
     },
   });
 }

@@ -35,10 +35,10 @@ export function solveIdentity(columns, target) {
 /** Letters for canonical values: {letters, options}, where `options` lets the checker test a step that uses them. */
 export function nameUnknowns(sheet, values) {
   const names = LETTERS.filter((name) => !sheet.taken.includes(name)).slice(0, values.length);
-  const where = { ...sheet.where };
+  const where = {};
   names.forEach((name, i) => (where[name] = sheet.show(values[i])));
   const letters = names.map(W.sym);
-  return { letters, options: { where }, valueOf: (i) => W.eq(letters[i], where[names[i]]) };
+  return { letters, options: { variable: sheet.letter, where }, valueOf: (i) => W.eq(letters[i], where[names[i]]) };
 }
 
 /** Ax² + Bx + C */

@@ -1,8 +1,25 @@
 // Writes a plan into a derivation. The line is always `done + factor · (the piece being worked on)`.
 import * as C from '../../algebra/canonical.js';
 import { orderTerms, toWritten } from '../../algebra/toWritten.js';
-import { plugIn } from '../../expr/traverse.js';
+import { mapArgs, mentions, plugIn } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
+
+const SURD = /p\(\d+,1\/2\)/;
+
+const factorsOf = (tree) => (tree.type === 'mul' ? tree.args : [tree]);
+const wholeValue = (tree) => (tree.type === 'num' && typeof tree.value.n === 'number' ? tree.value.n : NaN);
+
+/** √3·x/3 as x/√3, which is how tables of integrals print it. */
+function withSurdsBelow(written) {
+  const tree = mapArgs(written, withSurdsBelow);
+  if (tree.type !== 'div' || !mentions(tree, 'x')) return tree;
+  const [top, [whole, ...below]] = tree.args.map(factorsOf);
+  const surd = top.find((factor) => factor.name === 'sqrt' && wholeValue(whole) % wholeValue(factor.args[0]) === 0);
+  if (!surd) return tree;
+  const above = top.filter((factor) => factor !== surd);
+  const left = wholeValue(whole) / wholeValue(surd.args[0]);
+  return W.div(above.length ? W.mul(...above) : W.num(1), W.mul(...(left > 1 ? [W.num(left)] : []), surd, ...below));
+}
 
 export const termsInOrder = (a) => (a.kind === 'add' ? orderTerms(a) : [a]);
 
@@ -13,13 +30,16 @@ export function scaled(coefficient, tree) {
     return size.type === 'neg' ? size.args[0] : W.neg(size);
   }
   if (C.isOne(coefficient)) return tree;
-  return W.mul(toWritten(coefficient), ...(tree.type === 'mul' ? tree.args : [tree]));
+  return W.mul(toWritten(coefficient), ...factorsOf(tree));
 }
 
 /** `letter` stands for the search's x, `taken` lists the letters in use, and `where` says what they stand for. */
-export function worksheet(derivation, { letter, taken = [letter], where = {}, done = [], factor = C.ONE }) {
-  const state = { letter, taken, where, done, factor };
-  const show = (a) => (letter === 'x' ? toWritten(a) : plugIn(toWritten(a), 'x', W.sym(letter)));
+export function worksheet(derivation, { letter, taken = [letter], where = {}, done = [], factor = C.ONE, inParts }) {
+  const state = { letter, taken, where, done, factor, inParts };
+  function show(a) {
+    const tree = SURD.test(a.key) ? withSurdsBelow(toWritten(a)) : toWritten(a);
+    return letter === 'x' ? tree : plugIn(tree, 'x', W.sym(letter));
+  }
   function shown(params = {}) {
     const written = {};
     for (const name in params) written[name] = params[name].kind ? show(params[name]) : params[name];

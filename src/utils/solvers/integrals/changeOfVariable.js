@@ -1,0 +1,68 @@
+// The plan that every kind of substitution shares: name the new letter, integrate in it, and change back.
+import * as C from '../../algebra/canonical.js';
+import { differentiate } from '../../algebra/differentiate.js';
+import { msg } from '../../expr/message.js';
+import * as W from '../../expr/written.js';
+import { lowestTerms } from './lowestTerms.js';
+import { isBasic, leadingMethod, solvePart, valueOf } from './plans.js';
+import { X, hasPart, isLinear, isPolynomial, isPowerOfX, isRational, isRoot } from './shapes.js';
+import { rangeOf } from './signs.js';
+import { hasTrig } from './trigForms.js';
+import { scaled } from './worksheet.js';
+
+const LETTERS = ['u', 'w', 't', 's', 'z', 'y', 'r'];
+
+const isFractionTerm = (term) => isRational(term) && !isPolynomial(term) && !isPowerOfX(C.splitConstant(term, X)[1]);
+
+/** Partial fractions in u would each hold the root or the tangent that u stands for, so they are added up first. */
+function withOneFraction(terms, inner) {
+  const fractions = hasPart(inner, isRoot) || hasTrig(inner) ? terms.filter(isFractionTerm) : [];
+  if (fractions.length < 2) return terms;
+  return [...terms.filter((term) => !fractions.includes(term)), lowestTerms(C.add(...fractions))];
+}
+
+/** One sentence for a substitution that leads straight to a standard integral. */
+const summary = (f, value, inner) => (sheet) => {
+  const fact = W.eq(sheet.integral(f), sheet.show(value));
+  if (!isLinear(inner)) return msg('integral.substitution.summary', { inner, fact });
+  const slope = differentiate(inner, X);
+  return C.isOne(slope) ? msg('integral.table.quoted', { fact }) : msg('integral.table.linear', { inner, slope, fact });
+};
+
+/**
+ * ∫f dx is ∫integrand du, where u is `inner`, a function of x with values in `range`.
+ * `introduce(outer, next)` gets a worksheet for each letter. `back` takes a term in u to terms in x, and
+ * `writeBack(outer, next, terms, inX)` takes the place of the plain last step.
+ */
+export function substituted(goal, { inner, integrand, range, method, introduce, back, writeBack, letters }) {
+  const part = solvePart(goal, integrand, range ?? rangeOf(inner, goal.range));
+  if (!part) return undefined;
+  const { plan } = part;
+  const inX = (terms) => terms.flatMap(back ?? ((term) => C.substitute(term, X, inner)));
+  const value = C.add(...inX(withOneFraction(C.termsOf(valueOf(part)), inner)));
+  const isRoutine = plan.method === 'table' && plan.sentence && (method ?? 'substitution') === 'substitution';
+  const leading = leadingMethod(method, [plan]);
+  return {
+    f: goal.f,
+    value,
+    method: isBasic(leading) ? 'substitution' : leading,
+    usesParts: plan.usesParts,
+    sentence: isRoutine ? summary(goal.f, value, inner) : undefined,
+    hasWorking: !isLinear(inner),
+    write(sheet) {
+      // Integration by parts needs u for itself.
+      const letter = sheet.freeLetter(letters ?? LETTERS.slice(plan.usesParts || sheet.inParts ? 1 : 0));
+      const factor = C.mul(sheet.factor, part.coefficient);
+      const where = { ...sheet.where, [letter]: sheet.show(inner) };
+      const next = sheet.changed({ letter, taken: [...sheet.taken, letter], where, factor });
+      sheet.derivation.define(letter, where[letter]);
+      introduce(sheet, next);
+      next.setLine('integral.substitution.rewrite', { u: next.symbol }, [scaled(factor, next.integral(plan.f))]);
+      const found = plan.write(next);
+      const terms = withOneFraction(found, inner);
+      if (terms !== found) next.finish('integral.tidy.factor', {}, terms);
+      if (writeBack) return writeBack(sheet, next, terms, inX);
+      return sheet.finish('integral.substitution.back', { u: next.symbol, inner }, inX(terms));
+    },
+  };
+}

@@ -40,7 +40,6 @@ export function measureShape(shape, dimensions, drawing) {
   for (const measure of worked) known[measure.letter] = workThrough(derivation, measure, known, inDecimals);
 
   const reported = RESULT_ORDER.flatMap((name) => SHAPES[shape].filter(({ value }) => value === name));
-  const found = reported.filter(({ letter }) => known[letter]);
   return {
     method: {
       text: msg(`geometry.method.${shape}`),
@@ -52,12 +51,6 @@ export function measureShape(shape, dimensions, drawing) {
       ...(known[letter] ? { math: equalTo([W.sym(letter)], known[letter]) } : { text: msg(otherwiseKey) }),
     })),
     values: Object.fromEntries(reported.map(({ letter, value }) => [value, known[letter]?.approx ?? null])),
-    viz: {
-      kind: 'shape',
-      shape,
-      given,
-      found: Object.fromEntries(found.map(({ letter }) => [letter, known[letter]])),
-      ...drawing,
-    },
+    viz: { kind: 'shape', shape, given: Object.keys(given), lengths: known, ...drawing },
   };
 }

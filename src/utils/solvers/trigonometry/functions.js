@@ -5,7 +5,7 @@ import * as W from '../../expr/written.js';
 import { derive } from '../../steps/derivation.js';
 import { equalTo } from '../geometry/quantity.js';
 import { restate, withDegreeSign } from './angle.js';
-import { locate } from './locate.js';
+import { isSpecial, locate } from './locate.js';
 import { THETA, findPoint } from './point.js';
 import { RATIOS, findRatio } from './ratios.js';
 
@@ -28,7 +28,7 @@ export function solveFunctions({ angle: typed, unit }) {
   const derivation = derive().define('θ', typed.tree);
   const angle = restate(derivation, 'θ', typed, unit);
   const place = locate(angle.exact);
-  const point = findPoint(derivation, angle, place, unit);
+  const { point, coterminal, acute } = findPoint(derivation, angle, place, unit);
   const found = { ...point };
   for (const ratio of RATIOS) found[ratio.name] = findRatio(derivation, ratio, angle, point);
   const values = Object.fromEntries(NAMES.map((name) => [name, found[name]?.approx ?? null]));
@@ -44,7 +44,16 @@ export function solveFunctions({ angle: typed, unit }) {
       return found[name] ? { math: equalTo([call], found[name]) } : { math: call, text: msg('trigonometry.undefined') };
     }),
     values,
-    viz: { kind: 'unitCircle', unit, angle, place, found },
+    viz: {
+      kind: 'unitCircle',
+      unit,
+      angle: angle.tree,
+      coterminal: coterminal.tree,
+      reference: acute?.tree,
+      isSpecial: isSpecial(angle.exact),
+      place,
+      values,
+    },
     ...(unit === 'rad' && degreesMeant(typed)),
   };
 }

@@ -85,7 +85,7 @@ const byCoordinate = (valueOf) => ({ cos: valueOf('cos'), sin: valueOf('sin') })
 const coordinateLines = (angle, point) =>
   W.lines(...COORDINATES.map((name) => W.eq(W.fn(name, angle), point[name].tree)));
 
-/** `place` is what `locate` gives. Adds the steps, and returns the quantities {cos, sin}. */
+/** `place` is what `locate` gives. Adds the steps, and returns quantities: {point: {cos, sin}, coterminal, acute?}. */
 export function findPoint(derivation, angle, place, unit) {
   const valuesAt = (at, size) =>
     byCoordinate((name) => (isSpecial(at.exact) ? circularValue(name, at) : approximate(size(place[name]))));
@@ -94,7 +94,7 @@ export function findPoint(derivation, angle, place, unit) {
   if (place.onAxis) {
     const params = { angle: coterminal.tree, point: W.tuple(point.cos.tree, point.sin.tree) };
     derivation.note('trigonometry.onAxis', params, coordinateLines(THETA, point));
-    return point;
+    return { point, coterminal };
   }
 
   const acute = referenceAngle(derivation, coterminal, place, unit);
@@ -103,7 +103,7 @@ export function findPoint(derivation, angle, place, unit) {
   const isOwnReference = place.quadrant === 0;
   derivation.define('α', acute.tree);
   derivation.note(rule, params, coordinateLines(isOwnReference ? THETA : ALPHA, sizes), { substeps });
-  if (isOwnReference) return point;
+  if (isOwnReference) return { point, coterminal, acute };
 
   const signed = (name) => (place[name] < 0 ? W.neg(W.fn(name, ALPHA)) : W.fn(name, ALPHA));
   derivation.note(
@@ -113,5 +113,5 @@ export function findPoint(derivation, angle, place, unit) {
     },
     W.lines(...COORDINATES.map((name) => W.eq(W.fn(name, THETA), signed(name), point[name].tree))),
   );
-  return point;
+  return { point, coterminal, acute };
 }

@@ -1,0 +1,73 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CIRCLE,
+  CIRCLE_VIEW,
+  SPECIAL_POINTS,
+  UNIT_LABELS,
+  angleTowards,
+  circleDrawing,
+} from '../../../utils/plot/unitCircleModel.js';
+import { Dots, Grid, Handle, Outline, Plot, Region } from '../../plot/index.js';
+import { useTheme } from '../../ui/index.js';
+
+const LARGEST_SIZE = 440;
+const squareUpTo = (width) => Math.min(width, LARGEST_SIZE);
+
+const Backdrop = memo(function Backdrop() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Grid x="bare" y="bare" lines={false} />
+      <Outline points={CIRCLE} color={colors.text} width={1.5} />
+      <Dots points={SPECIAL_POINTS} radius={2.5} color={colors.text} />
+    </>
+  );
+});
+
+/** `control` is what the two handles share, and `settle` turns any angle into one that the point may rest on. */
+export function CirclePlot({ reading, name, shows, control, settle }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [, functionColor, referenceColor] = colors.curves;
+  const { point, triangle, arc, wedge, segment, guides, labels } = circleDrawing(reading, name, shows);
+  const valueAt = (target) => settle(angleTowards(target, reading.degrees));
+  const coloured = (label, color) => label && { ...label, color };
+
+  return (
+    <Plot
+      testID="circle-plot"
+      view={CIRCLE_VIEW}
+      height={squareUpTo}
+      equalUnits
+      onPoint={(target) => control.onChange(valueAt(target))}
+      labels={[
+        labels.point,
+        coloured(labels.angle, colors.accent),
+        coloured(labels.reference, referenceColor),
+        coloured(labels.segment, functionColor),
+        ...UNIT_LABELS.map((label) => coloured(label, colors.muted)),
+      ]}
+      handles={
+        <Handle
+          testID="circle-handle"
+          label={t('trigonometry.circle.handle')}
+          x={point[0]}
+          y={point[1]}
+          valueAt={valueAt}
+          {...control}
+        />
+      }
+    >
+      <Backdrop />
+      <Region points={triangle} opacity={0.08} />
+      {wedge && <Region points={wedge} color={referenceColor} opacity={0.25} />}
+      {guides.map((points, i) => (
+        <Outline key={i} points={points} color={colors.axis} width={1} dashed />
+      ))}
+      <Outline points={triangle} closed color={colors.accent} width={1.5} />
+      <Outline points={arc} color={colors.accent} width={1.5} />
+      {segment && <Outline testID="function-segment" points={segment} color={functionColor} width={4.5} />}
+    </Plot>
+  );
+}

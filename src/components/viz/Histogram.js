@@ -85,8 +85,8 @@ export function Histogram({ viz, answerShown }) {
             />
           }
         >
-          {answerShown && data.band && <Band band={data.band} />}
           <Grid y="whole" />
+          {answerShown && data.band && <Band band={data.band} />}
           <Bars bars={bars} opacity={0.25} />
           <Bars bars={selected} opacity={0.4} width={2} />
           {answerShown && <CentreLines data={data} />}

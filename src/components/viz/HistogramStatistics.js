@@ -7,9 +7,11 @@ import { useTheme } from '../ui/index.js';
 
 const MEAN = { series: 1, width: 2 };
 const MEDIAN = { series: 2, width: 2.5, dashed: false };
-const BAND = { series: 1, opacity: 0.12 };
+const BAND = { series: 1, opacity: 0.35 };
 const OUTLIER = { series: 3 };
 const BAND_NAME = W.add(W.overline(W.sym('x')), W.plusMinus(W.sym('s')));
+// The band runs above the tallest bar, where it cannot muddy the bars' colour.
+const BAND_BASE = 0.95;
 const BOX_HEIGHT = 44;
 const BOX_REACH = 0.6;
 
@@ -17,10 +19,10 @@ export const Band = memo(function Band({ band }) {
   const { xMin, xMax, yMax } = useFrame().view;
   const [from, to] = [Math.max(band.from, xMin), Math.min(band.to, xMax)];
   const corners = [
-    [from, 0],
+    [from, BAND_BASE * yMax],
     [from, yMax],
     [to, yMax],
-    [to, 0],
+    [to, BAND_BASE * yMax],
   ];
   return from < to ? <Region points={corners} {...BAND} /> : null;
 });

@@ -1,9 +1,8 @@
 // Fields for a list of values and for (x, y) pairs. Each reads {columns, count, passedOver}.
 import { InputError, msg } from '../expr/message.js';
 import { readColumns } from './listValues.js';
+import { MAX_VALUES, tooMany } from './rowSplitting.js';
 import { readRows } from './rows.js';
-
-const MAX_VALUES = 10000;
 
 const at = (reason, cell) => new InputError(reason, cell.position, cell.length);
 
@@ -43,8 +42,7 @@ function dataField(name, { shape, width, cellsOf, ...rest }) {
     if (table.rows.length === 0) throw new InputError(msg('input.empty'), 0, text.length);
     const cells = cellsOf(table, table.locale);
     const count = cells.length / width;
-    if (count > MAX_VALUES)
-      throw at(msg('statistics.input.tooMany', { limit: MAX_VALUES, found: count }), cells[MAX_VALUES * width]);
+    if (count > MAX_VALUES) throw tooMany(cells[MAX_VALUES * width]);
     return { columns: readColumns(cells, width, table.locale), count, passedOver: table.passedOver };
   }
   return { name, kind: 'list', read, ...rest };

@@ -10,6 +10,10 @@ const KINDS = new Uint8Array(0x10000);
 });
 const LONGEST_BRACKET = 200;
 
+export const MAX_VALUES = 10000;
+export const tooMany = ({ position, length }) =>
+  new InputError(msg('statistics.input.tooMany', { limit: MAX_VALUES }), position, length);
+
 /** Round brackets with no separator inside belong to a value, as in sqrt(2). Returns where they end, or `start`. */
 function afterBrackets(text, start) {
   let depth = 0;
@@ -43,6 +47,7 @@ function endOfRun(text, start) {
 export function splitRuns(text) {
   const rows = [];
   let row;
+  let count = 0;
   let depth = 0;
   let afterSemicolon = false;
   for (let position = 0; position < text.length;) {
@@ -50,6 +55,8 @@ export function splitRuns(text) {
     const end = kind === 0 || kind === OPEN ? endOfRun(text, position) : position;
     if (end > position) {
       const run = { text: text.slice(position, end), position, length: end - position, afterSemicolon };
+      // No field holds more, not even in pairs, so the rest need not be read.
+      if (++count > 2 * MAX_VALUES) throw tooMany(run);
       if (row) row.push(run);
       else rows.push((row = [run]));
       afterSemicolon = false;

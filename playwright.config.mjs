@@ -16,6 +16,7 @@ export default defineConfig({
     viewport: { width: 360, height: 740 },
     hasTouch: true,
     locale: 'en-US',
+    serviceWorkers: 'block',
     launchOptions,
   },
   webServer: process.env.BASE_URL ? undefined : { command: `node scripts/serve.mjs ${PORT}`, port: PORT },

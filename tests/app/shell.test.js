@@ -49,12 +49,14 @@ test('Copy and Share give the problem, the steps and the result', async () => {
 
 test('a picture that fails leaves the solution readable', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const picture = jest.replaceProperty(PICTURES, 'quadratic', { broken: true });
+  const picture = jest.spyOn(PICTURES, 'quadratic').mockImplementation(() => {
+    throw new Error('Cannot draw');
+  });
   await openApp('solve/equations/quadratic?a=1&b=0&c=-4');
   await solveAndShowAll();
   expect(screen.getByText('The picture could not be drawn.')).toBeOnTheScreen();
   expect(spokenIn(screen.getByTestId('result'))).toContain('equals 2');
-  picture.restore();
+  picture.mockRestore();
   logged.mockRestore();
 });
 

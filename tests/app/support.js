@@ -1,18 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/navigation/App.js';
 
+configure({ asyncUtilTimeout: 20000 });
 beforeEach(() => AsyncStorage.clear());
 
-/** Lets storage and other promises finish. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+/** Lets storage and the navigator's short timers finish. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
 /** Starts the whole app, at a link such as "solve/equations/linear?a=2" if one is given. */
 export async function openApp(path) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `workings://${path}` : null);
   render(<App />);
-  await screen.findAllByRole('heading', {}, { timeout: 20000 });
+  await screen.findAllByRole('heading');
   await settle();
 }
 

@@ -99,5 +99,5 @@ export function choiceField(name, { options, ...rest }) {
     const offered = optionsFor(values);
     return (offered.find(({ value }) => value === text) ?? offered[0])?.value;
   }
-  return { name, kind: 'choice', optionsFor, read, ...rest };
+  return { name, kind: 'choice', options, optionsFor, read, ...rest };
 }

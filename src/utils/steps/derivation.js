@@ -11,10 +11,14 @@ import { replace, sameTree } from '../expr/traverse.js';
  *   table     {head, rows} of written trees or messages
  *   where     letters that stand for trees in `variable`, such as {u: x² + 1}
  */
-export function derive(start, defaults) {
+export function derive(start, { claim = 'equal', variable = 'x', where: letters = {}, ...others } = {}) {
   const steps = [];
-  let shared = { claim: 'equal', variable: 'x', where: {}, ...defaults };
+  let where = letters;
   let line = start;
+
+  // One literal, since spreading objects took a tenth of a solve.
+  const record = (rule, params, before, after, stepClaim, options) =>
+    steps.push(Object.assign({ rule, params, before, after, claim: stepClaim, variable, where }, others, options));
 
   const derivation = {
     steps,
@@ -24,7 +28,7 @@ export function derive(start, defaults) {
 
     /** Moves the line. A step that would leave it as it was is dropped. */
     step(rule, params, after, options) {
-      if (!sameTree(line, after)) steps.push({ ...shared, rule, params, before: line, after, ...options });
+      if (!sameTree(line, after)) record(rule, params, line, after, claim, options);
       line = after;
       return derivation;
     },
@@ -36,18 +40,18 @@ export function derive(start, defaults) {
 
     /** A side calculation or a remark, which leaves the line alone. `math` is optional, and is checked as a statement. */
     note(rule, params, math, options) {
-      steps.push({ ...shared, claim: math ? 'statement' : 'definition', rule, params, after: math, ...options });
+      record(rule, params, undefined, math, math ? 'statement' : 'definition', options);
       return derivation;
     },
 
     /** From here on the letter `name` stands for `tree` when steps are checked. */
     define(name, tree) {
-      shared = { ...shared, where: { ...shared.where, [name]: tree } };
+      where = { ...where, [name]: tree };
       return derivation;
     },
 
     /** A derivation for sub-steps, with the same claim and letters. It starts from the current line by default. */
-    aside: (from = line, options = {}) => derive(from, { ...shared, ...options }),
+    aside: (from = line, options) => derive(from, Object.assign({ claim, variable, where }, others, options)),
   };
   return derivation;
 }

@@ -1,0 +1,4 @@
+/* global INPUT, print */
+import { outcome } from '../../scripts/lib/outcome.mjs';
+
+print(JSON.stringify(INPUT.map(outcome)));

@@ -1,3 +1,4 @@
+import * as C from '../algebra/canonical.js';
 import { InputError, msg } from '../expr/message.js';
 import * as W from '../expr/written.js';
 import { readConstant } from './fields.js';
@@ -8,8 +9,14 @@ import { isBlank } from './run.js';
 const SIZE_EXPONENT = 40;
 // Exact work on longer decimals would take seconds on a phone.
 const MAX_ENTRY_LENGTH = 32;
+// Most entries are these, and every keystroke reads all of them again.
+const SHORT_WHOLE = /^-?\d{1,15}$/;
 
 function readEntry(text, locale) {
+  if (SHORT_WHOLE.test(text)) {
+    const exact = C.num(Number(text));
+    return { tree: W.num(exact.value), exact, approx: exact.value.n };
+  }
   if (text.trim().length > MAX_ENTRY_LENGTH) throw new InputError(msg('input.tooLong', { limit: MAX_ENTRY_LENGTH }));
   const entry = readConstant(text, { locale });
   if (entry.approx === 0 || Math.abs(Math.log10(Math.abs(entry.approx))) <= SIZE_EXPONENT) return entry;

@@ -4,7 +4,7 @@ import { expandByCofactors } from './cofactors.js';
 import { frameOf, heatmapOf } from './frames.js';
 import { clearBelow, preparePivot } from './pivots.js';
 import { rowWork } from './rowOperations.js';
-import { begin, numberResult, roundingWarnings } from './working.js';
+import { begin, numberResult } from './working.js';
 import { A, det, indexed, productOf } from './writing.js';
 
 const [a, b, c, d, i, j] = [...'abcdij'].map(W.sym);
@@ -62,7 +62,6 @@ export function solveDeterminant(arithmetic, rows, technique) {
     method,
     steps: derivation.steps,
     results: [arithmetic.isZero(value) ? { ...result, text: msg('matrix.inverse.singular') } : result],
-    warnings: roundingWarnings(arithmetic, derivation.steps),
     values: { determinant: arithmetic.toNumber(value) },
     viz: heatmapOf(frameOf(A, rows)),
   };

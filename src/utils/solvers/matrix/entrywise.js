@@ -3,7 +3,7 @@ import * as Q from '../../number/rational.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { frameOf, linkedHeatmapOf } from './frames.js';
-import { begin, matrixResults, numbersOf, roundingWarnings } from './working.js';
+import { begin, matrixResults, numbersOf } from './working.js';
 import { A, B, entryName, indexed, matrixOf, sizeOf, sumOf, unsigned } from './writing.js';
 
 const ADDITION = { name: 'add', join: (a, b) => sumOf([a, b]), method: 'matrix.add.method', pair: 'matrix.add.pair' };
@@ -53,7 +53,6 @@ function solveEntrywise({ name, join, method, pair }, arithmetic, a, b) {
     method: { text: msg(method), formula: W.eq(indexed('c', 'ij'), join(indexed('a', 'ij'), indexed('b', 'ij'))) },
     steps: derivation.steps,
     results: matrixResults(arithmetic, title, result),
-    warnings: roundingWarnings(arithmetic, derivation.steps),
     values: { matrix: numbersOf(arithmetic, result) },
     viz: linkedHeatmapOf(title, result, 'same', [a, b]),
   };

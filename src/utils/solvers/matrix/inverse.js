@@ -4,7 +4,7 @@ import * as W from '../../expr/written.js';
 import { frameOf, heatmapOf } from './frames.js';
 import { clearBelow, preparePivot } from './pivots.js';
 import { rowWork } from './rowOperations.js';
-import { begin, matrixResults, numbersOf, roundingWarnings } from './working.js';
+import { begin, matrixResults, numbersOf } from './working.js';
 import { A, IDENTITY, det, matrixOf } from './writing.js';
 
 const INVERSE = W.pow(A, W.num(-1));
@@ -75,7 +75,6 @@ export function solveInverse(arithmetic, a) {
       formula: W.relation(beside(A, IDENTITY), '→', beside(IDENTITY, INVERSE)),
     },
     steps: derivation.steps,
-    warnings: roundingWarnings(arithmetic, derivation.steps),
     viz: heatmapOf(frameOf(A, a)),
   };
 }

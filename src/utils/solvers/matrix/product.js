@@ -1,7 +1,7 @@
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { frameOf, linkedHeatmapOf, placesInRow } from './frames.js';
-import { begin, matrixResults, numbersOf, roundingWarnings } from './working.js';
+import { begin, matrixResults, numbersOf } from './working.js';
 import { A, B, columnOf, entryName, indexed, matrixOf, productOf, sizeOf, sumOf } from './writing.js';
 
 const PRODUCT = W.mul(A, B);
@@ -61,7 +61,6 @@ export function solveProduct(arithmetic, a, b) {
     method: { text: msg('matrix.multiply.method'), formula: W.eq(indexed('c', 'ij'), general) },
     steps: derivation.steps,
     results: matrixResults(arithmetic, PRODUCT, result),
-    warnings: roundingWarnings(arithmetic, derivation.steps),
     values: { matrix: numbersOf(arithmetic, result) },
     viz: linkedHeatmapOf(PRODUCT, result, 'product', [a, b]),
   };

@@ -3,7 +3,7 @@ import * as W from '../../expr/written.js';
 import { frameOf, heatmapOf } from './frames.js';
 import { clearBelow, preparePivot } from './pivots.js';
 import { rowWork } from './rowOperations.js';
-import { begin, roundingWarnings } from './working.js';
+import { begin } from './working.js';
 import { A, matrixOf } from './writing.js';
 
 const RANK = W.apply(W.sym('rank'), A);
@@ -38,7 +38,6 @@ export function solveRank(arithmetic, a) {
     },
     steps: derivation.steps,
     results: [{ math: answer }],
-    warnings: roundingWarnings(arithmetic, derivation.steps),
     values: { rank: pivots.length },
     viz: heatmapOf(frameOf(A, a)),
   };

@@ -1,9 +1,8 @@
 // How a matrix solution opens and closes.
 import * as Q from '../../number/rational.js';
-import { msg } from '../../expr/message.js';
 import { sameTree } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
-import { allSteps, derive } from '../../steps/derivation.js';
+import { derive } from '../../steps/derivation.js';
 import { isDecimal, isRounded, matrixOf, unsigned } from './writing.js';
 
 const isNumeral = (tree) => unsigned(tree).type === 'num';
@@ -19,16 +18,9 @@ export function begin(arithmetic, matrices, lineOf, options) {
       options,
     ),
   );
-  const start = matrices.flat(2).some(isRewritten) ? lineOf(...typed) : tidy;
+  const start = matrices.some((rows) => rows.some((row) => row.some(isRewritten))) ? lineOf(...typed) : tidy;
   const derivation = derive(start, { claim: 'sameMatrix', variable: 'λ' });
   return derivation.step(arithmetic.exact ? 'matrix.simplify' : 'matrix.toDecimals', {}, tidy);
-}
-
-/** Warns where exact work is shown with rounded numbers, so that a line seems not to add up. */
-export function roundingWarnings(arithmetic, steps) {
-  return arithmetic.exact && allSteps(steps).some(({ after }) => after && isRounded(after))
-    ? [msg('matrix.shownRounded')]
-    : [];
 }
 
 const decimalOf = (arithmetic, cell) => W.rounded(arithmetic.toFraction(cell) ?? arithmetic.toNumber(cell));

@@ -3,6 +3,7 @@
 import * as Q from '../../../number/rational.js';
 import * as C from '../../../algebra/canonical.js';
 import { measure } from '../../../expr/measure.js';
+import { msg } from '../../../expr/message.js';
 import * as W from '../../../expr/written.js';
 import { writeRounded } from './fractions.js';
 
@@ -21,6 +22,7 @@ function write({ value, error }) {
 
 export const doubles = {
   exact: false,
+  remarks: () => [msg('matrix.inDecimals')],
   read: ({ tree, exact, approx }) => settle(approx, C.isNum(exact) ? 0 : measure(tree).error || 0),
   fromFraction: (fraction) => settle(Q.toNumber(fraction), 0),
   add: (a, b) => settle(a.value + b.value, a.error + b.error),

@@ -1,5 +1,6 @@
 import * as Q from '../../../number/rational.js';
 import * as C from '../../../algebra/canonical.js';
+import { msg } from '../../../expr/message.js';
 import * as W from '../../../expr/written.js';
 
 // In a problem typed in decimals, a fraction longer than this says less than its rounded value.
@@ -24,8 +25,14 @@ export const writeRounded = (size, negative) => (negative ? W.neg(W.rounded(size
 /** Exact fractions. One that is too long to read is shown rounded, while the work goes on with all of it. */
 export function fractions(inDecimals) {
   const writeShort = inDecimals ? writeDecimal : W.num;
+  let hasRounded = false;
+  function writeLong(value) {
+    hasRounded = true;
+    return writeRounded(Q.abs(value), Q.sign(value) < 0);
+  }
   return {
     exact: true,
+    remarks: () => (hasRounded ? [msg('matrix.shownRounded')] : []),
     read: ({ exact }) => exact.value,
     fromFraction: (value) => value,
     add: Q.add,
@@ -36,7 +43,7 @@ export function fractions(inDecimals) {
     toFraction: (value) => value,
     toCanonical: C.num,
     toNumber: Q.toNumber,
-    write: (value) => (Q.isSmall(value) && writeShort(value)) || writeRounded(Q.abs(value), Q.sign(value) < 0),
+    write: (value) => (Q.isSmall(value) && writeShort(value)) || writeLong(value),
     writeInFull: inDecimals ? W.exactDecimal : W.num,
   };
 }

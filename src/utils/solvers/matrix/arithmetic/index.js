@@ -2,7 +2,6 @@
 import { withinBudget } from '../../../number/budget.js';
 import * as Q from '../../../number/rational.js';
 import * as C from '../../../algebra/canonical.js';
-import { msg } from '../../../expr/message.js';
 import { some } from '../../../expr/traverse.js';
 import { doubles } from './doubles.js';
 import { fractions } from './fractions.js';
@@ -44,13 +43,12 @@ function typedInDecimals(entries) {
 export function withArithmetic(matrices, solve) {
   const solveIn = (plain) => {
     const arithmetic = onCells(plain);
-    const toCell = (entry) => ({ ...arithmetic.cell(plain.read(entry)), typed: entry.tree });
-    return solve(arithmetic, ...matrices.map(({ rows }) => rows.map((row) => row.map(toCell))));
+    const toCell = (entry) => Object.assign(arithmetic.cell(plain.read(entry)), { typed: entry.tree });
+    const solution = solve(arithmetic, ...matrices.map(({ rows }) => rows.map((row) => row.map(toCell))));
+    const { estimate = false, warnings = [] } = solution;
+    return { ...solution, estimate: estimate || !plain.exact, warnings: [...warnings, ...plain.remarks()] };
   };
-  const entries = matrices.flatMap(({ rows }) => rows.flat());
+  const entries = [].concat(...matrices.flatMap(({ rows }) => rows));
   if (entries.every(({ exact }) => C.isNum(exact))) return solveIn(fractions(typedInDecimals(entries)));
-  const exact = withinBudget(SYMBOLIC_BUDGET, () => solveIn(symbolic));
-  if (exact) return exact;
-  const solution = solveIn(doubles);
-  return { ...solution, estimate: true, warnings: [msg('matrix.inDecimals'), ...(solution.warnings ?? [])] };
+  return withinBudget(SYMBOLIC_BUDGET, () => solveIn(symbolic)) ?? solveIn(doubles);
 }

@@ -44,6 +44,7 @@ function div(a, b) {
 
 export const symbolic = {
   exact: true,
+  remarks: () => [],
   read({ exact }) {
     const below = C.factorsOf(exact).filter((factor) => C.equals(C.exponentOf(factor), C.MINUS_ONE));
     const denominator = C.mul(...below.map(C.baseOf));

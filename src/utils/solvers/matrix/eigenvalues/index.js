@@ -7,7 +7,7 @@ import { MAX_ITERATIONS } from '../../../numeric/qr.js';
 import { roundedEigenvalues } from '../../../numeric/roundedEigenvalues.js';
 import { expandByCofactors } from '../cofactors.js';
 import { frameOf, heatmapOf } from '../frames.js';
-import { begin, numbersOf, roundingWarnings } from '../working.js';
+import { begin, numbersOf } from '../working.js';
 import { A, IDENTITY, LAMBDA, det, matrixOf, sumOf } from '../writing.js';
 import { factorCharacteristic } from './factoring.js';
 import { polynomialsOver } from './polynomials.js';
@@ -89,7 +89,6 @@ export function solveEigenvalues(arithmetic, a) {
   });
   const factors = expandByCofactors(ring, derivation, shifted, { keepFactors: true });
   const parts = factorCharacteristic(arithmetic, ring, derivation, factors);
-  const warnings = roundingWarnings(arithmetic, derivation.steps);
   const { roots, estimate, converged } = findRoots(arithmetic, ring, derivation, parts, a);
   roots.sort(inOrder);
 
@@ -122,7 +121,7 @@ export function solveEigenvalues(arithmetic, a) {
     })),
     values: { eigenvalues: roots.map(({ re, im }) => [re, im]) },
     estimate,
-    warnings: converged ? warnings : [msg('matrix.eigenvalues.unsettled', { limit: MAX_ITERATIONS }), ...warnings],
+    warnings: converged ? [] : [msg('matrix.eigenvalues.unsettled', { limit: MAX_ITERATIONS })],
     viz: heatmapOf(frameOf(A, a)),
   };
 }

@@ -25,6 +25,7 @@ const KEYS = {
   π: { text: 'π', face: W.PI },
   e: { text: 'e', face: W.E },
   '∞': { text: '∞', face: W.INFINITY },
+  '°': { text: '°', face: W.degrees(a) },
   ...Object.fromEntries(['sin', 'cos', 'tan', 'ln', 'log'].map((name) => [name, named(name)])),
 };
 

@@ -97,7 +97,7 @@ export const binomial = (n, k) => ({ type: 'binomial', args: [n, k] });
 /** `bars` draws a determinant, and `split` a rule before that column, as in [A | I]. */
 export const matrix = (rows, { bars = false, split } = {}) => ({
   type: 'matrix',
-  args: rows.flat(),
+  args: [].concat(...rows),
   columns: rows[0].length,
   bars,
   split,

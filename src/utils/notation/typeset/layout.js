@@ -57,6 +57,7 @@ function sum({ args }, style) {
 
 const isWordLike = (node) =>
   isNamedFunction(node) ||
+  (node.type === 'sym' && node.name.length > 1) ||
   ['differential', 'integral', 'limit', 'sum', 'derivative'].includes(node.type) ||
   (node.type === 'pow' && isFunctionPower(node));
 

@@ -1,24 +1,38 @@
 // The plan that every kind of substitution shares: name the new letter, integrate in it, and change back.
 import * as C from '../../algebra/canonical.js';
 import { differentiate } from '../../algebra/differentiate.js';
+import { asRationalFunction } from '../../algebra/fractions.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { lowestTerms } from './lowestTerms.js';
 import { isBasic, leadingMethod, solvePart, valueOf } from './plans.js';
-import { X, hasPart, isLinear, isPolynomial, isPowerOfX, isRational, isRoot } from './shapes.js';
+import {
+  X,
+  hasPart,
+  isLinear,
+  isPolynomial,
+  isPowerOfX,
+  isRational,
+  isRoot,
+  polynomialOf,
+  splitConstant,
+} from './shapes.js';
 import { rangeOf } from './signs.js';
 import { hasTrig } from './trigForms.js';
 import { scaled } from './worksheet.js';
 
 const LETTERS = ['u', 'w', 't', 's', 'z', 'y', 'r'];
 
-const isFractionTerm = (term) => isRational(term) && !isPolynomial(term) && !isPowerOfX(C.splitConstant(term, X)[1]);
+const isFractionTerm = (term) => isRational(term) && !isPolynomial(term) && !isPowerOfX(splitConstant(term)[1]);
 
 /** Partial fractions in u would each hold the root or the tangent that u stands for, so they are added up first. */
 function withOneFraction(terms, inner) {
   const fractions = hasPart(inner, isRoot) || hasTrig(inner) ? terms.filter(isFractionTerm) : [];
   if (fractions.length < 2) return terms;
-  return [...terms.filter((term) => !fractions.includes(term)), lowestTerms(C.add(...fractions))];
+  const { numerator, denominator } = asRationalFunction(C.add(...fractions), X) ?? {};
+  if (!numerator) return terms;
+  const sum = lowestTerms(C.div(polynomialOf(numerator), polynomialOf(denominator)));
+  return [...terms.filter((term) => !fractions.includes(term)), sum];
 }
 
 /** One sentence for a substitution that leads straight to a standard integral. */

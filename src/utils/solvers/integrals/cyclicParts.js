@@ -5,7 +5,7 @@ import { together } from '../../algebra/fractions.js';
 import * as W from '../../expr/written.js';
 import { chooseParts, repeatsItself, writeChoice } from './parts.js';
 import { reduced, solveParts } from './plans.js';
-import { X, isExponential, separate } from './shapes.js';
+import { X, isExponential, separate, splitConstant } from './shapes.js';
 import { scaled } from './worksheet.js';
 
 /**
@@ -14,9 +14,9 @@ import { scaled } from './worksheet.js';
  */
 export function returning(goal, { stages, remainder, identity }) {
   const { f } = goal;
-  const isReturn = (term) => C.equals(C.splitConstant(term, X)[1], f);
+  const isReturn = (term) => C.equals(splitConstant(term)[1], f);
   const left = C.termsOf(C.neg(remainder));
-  const [share] = C.splitConstant(left.find(isReturn) ?? C.ONE, X);
+  const [share] = splitConstant(left.find(isReturn) ?? C.ONE);
   const multiple = C.sub(C.ONE, share);
   if (!C.constantSign(multiple)) return undefined;
   const others = left.filter((term) => !isReturn(term));
@@ -26,7 +26,7 @@ export function returning(goal, { stages, remainder, identity }) {
   );
   const products = stages.map(({ u, v }, i) => C.mul(C.num((-1) ** i), u, v));
   const integralOf = (sheet, term) => {
-    const [coefficient, rest] = C.splitConstant(term, X);
+    const [coefficient, rest] = splitConstant(term);
     return scaled(coefficient, sheet.integral(rest));
   };
 

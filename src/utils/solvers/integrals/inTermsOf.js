@@ -3,7 +3,7 @@ import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { asRationalFunction } from '../../algebra/fractions.js';
 import * as P from '../../algebra/polynomial.js';
-import { X, coefficients, hasX, isExponential, isRational, separate } from './shapes.js';
+import { X, coefficients, hasX, isExponential, isRational, separate, splitConstant } from './shapes.js';
 
 const whole = (rest) => ({ rest, degree: Q.ZERO });
 
@@ -77,7 +77,7 @@ export function inPowersOf(a, base, stride, value) {
 export function coreOf(g) {
   const moving = C.termsOf(g).filter(hasX);
   if (moving.length !== 1) return undefined;
-  const [scale, core] = C.splitConstant(moving[0], X);
+  const [scale, core] = splitConstant(moving[0]);
   return { shift: C.sub(g, moving[0]), scale, core };
 }
 

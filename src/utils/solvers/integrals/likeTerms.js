@@ -5,7 +5,19 @@ import { expand } from '../../algebra/expand.js';
 import { asRationalFunction } from '../../algebra/fractions.js';
 import * as P from '../../algebra/polynomial.js';
 import { lowestTerms } from './lowestTerms.js';
-import { X, hasX, isPolynomial, isRational, isRoot, isSumPower, polynomialOf, powerOf, smallest } from './shapes.js';
+import {
+  X,
+  hasPart,
+  hasX,
+  isLogOrInverse,
+  isPolynomial,
+  isRational,
+  isRoot,
+  isSumPower,
+  polynomialOf,
+  powerOf,
+  smallest,
+} from './shapes.js';
 
 const HIGHEST_POWER_TO_EXPAND = 8;
 // A factored form has to be shorter by this many nodes to be worth another step.
@@ -53,8 +65,9 @@ function withPlainBrackets(term) {
   const isLoose = (factor) =>
     C.baseOf(factor).kind === 'add' &&
     Math.abs(powerOf(factor)) === 1 &&
+    !hasPart(factor, isLogOrInverse) &&
     !Q.isOne(C.baseOf(factor).args.map(C.coefficientOf).reduce(Q.commonFactor));
-  return C.factorsOf(term).some(isLoose) ? lowestTerms(term) : term;
+  return C.mul(...C.factorsOf(term).map((factor) => (isLoose(factor) ? lowestTerms(factor) : factor)));
 }
 
 function shortestForm(terms, kernel) {

@@ -12,7 +12,7 @@ import {
   valueOf,
   writeParts,
 } from './plans.js';
-import { X, hasX, isExponential, isPowerOfX, isSumPower, powerOf } from './shapes.js';
+import { hasX, isExponential, isPowerOfX, isSumPower, powerOf, splitConstant } from './shapes.js';
 import { termsInOrder } from './worksheet.js';
 
 const MAX_TERMS = 60;
@@ -37,7 +37,7 @@ function linearCombination(goal, parts, method, rule, params) {
 }
 
 export function constantFactor(goal) {
-  const [coefficient, rest] = C.splitConstant(goal.f, X);
+  const [coefficient, rest] = splitConstant(goal.f);
   const split = rest.kind === 'add' && splitInto(goal, timesTerms(coefficient, termsInOrder(rest)), 'terms');
   if (split) return split;
   const part = solvePart(goal, goal.f);
@@ -89,7 +89,7 @@ export const expandToPowers = (highest) => (goal) => {
   if (!C.factorsOf(f).every((factor) => isPlain(factor) || isPlainSum(factor))) return undefined;
   const expanded = expand(f);
   const isSingleKind = (term) => {
-    const factors = C.factorsOf(C.splitConstant(term, X)[1]);
+    const factors = C.factorsOf(splitConstant(term)[1]);
     return factors.length === 1 || factors.every(isExponential);
   };
   return C.termsOf(expanded).every(isSingleKind) ? multiplyOut(goal, expanded) : undefined;

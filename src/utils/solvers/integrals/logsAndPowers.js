@@ -3,7 +3,7 @@ import { factorize } from '../../number/integers.js';
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { rewrittenBy } from './plans.js';
-import { hasX, isExponential, partsWhere, replaceParts } from './shapes.js';
+import { hasPart, hasX, isExponential, partsWhere, replaceParts } from './shapes.js';
 import { signOf } from './signs.js';
 
 function rewriteParts(goal, replacementOf) {
@@ -32,31 +32,27 @@ export const logOfProduct = (goal) =>
     return C.add(...C.factorsOf(part.args[0]).map(logOf));
   });
 
-/** [b, k] with b^k = base, for the smallest whole b. */
-function asPower(base) {
-  if (!C.isNum(base) || !Q.isSmall(base.value) || Q.sign(base.value) <= 0) return [base, C.ONE];
-  const { n, d } = base.value;
-  if (n !== 1 && d !== 1) return [base, C.ONE];
-  const count = factorize(n * d).reduce((common, [, power]) => Q.commonFactor(common, Q.of(power)), Q.ZERO);
-  const k = C.num(n === 1 ? Q.neg(count) : count);
-  return [C.pow(base, C.div(C.ONE, k)), k];
+/** A positive fraction as [[prime, power]]. Any other base stays whole. */
+function primePowers(base) {
+  if (!C.isNum(base) || !Q.isSmall(base.value) || Q.sign(base.value) <= 0) return [[base, C.ONE]];
+  const listed = (whole, sign) => factorize(whole).map(([prime, power]) => [C.num(prime), C.num(sign * power)]);
+  return [...listed(base.value.n, 1), ...listed(base.value.d, -1)];
 }
 
-/** 4ˣ beside 2ˣ is 2²ˣ. */
+/** 4ˣ beside 2ˣ is 2²ˣ, and 6ˣ beside 2ˣ and 3ˣ is their product. */
 export function commonBase(goal) {
   const bases = new Set(partsWhere(goal.f, isExponential).map(({ args }) => args[0].key));
   if (bases.size < 2) return undefined;
   return rewriteParts(goal, (part) => {
     if (!isExponential(part)) return undefined;
-    const [base, k] = asPower(part.args[0]);
-    return C.pow(base, C.mul(k, part.args[1]));
+    return C.mul(...primePowers(part.args[0]).map(([prime, power]) => C.pow(prime, C.mul(power, part.args[1]))));
   });
 }
 
 /** e^(x + ln x) is x·eˣ, and 2^(ln x) is x^(ln 2). */
 export const splitExponent = (goal) =>
   rewriteParts(goal, (part) => {
-    if (!isExponential(part) || part.args[1].key.indexOf('ln(') < 0) return undefined;
+    if (!isExponential(part) || !hasPart(part, (inner) => C.isFn(inner, 'ln'))) return undefined;
     const [base, exponent] = part.args;
     const powers = C.termsOf(exponent).map((term) => {
       const log = C.factorsOf(term).find((factor) => C.isFn(factor, 'ln') && hasX(factor));

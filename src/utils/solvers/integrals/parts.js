@@ -20,6 +20,7 @@ import {
   powerOf,
   separate,
   smallest,
+  splitConstant,
 } from './shapes.js';
 import { tidied } from './tidy.js';
 import { isWave } from './trigForms.js';
@@ -80,7 +81,7 @@ function byParts(goal, choice, rule, remainder = choice && remainderOf(choice)) 
 export function logOrInverseParts(goal) {
   const isCandidate = (factor) => {
     const terms = C.termsOf(C.baseOf(factor)).filter(hasX);
-    return isCounting(powerOf(factor)) && terms.length === 1 && isLogOrInverse(C.splitConstant(terms[0], X)[1]);
+    return isCounting(powerOf(factor)) && terms.length === 1 && isLogOrInverse(splitConstant(terms[0])[1]);
   };
   return firstFound(C.factorsOf(goal.f).filter(isCandidate), (u) =>
     byParts(goal, chooseParts(goal, u, C.div(goal.f, u)), 'integral.parts.simpler'),

@@ -4,7 +4,7 @@
 import * as C from '../../algebra/canonical.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
-import { X } from './shapes.js';
+import { splitConstant } from './shapes.js';
 import { scaled, termsInOrder } from './worksheet.js';
 
 const BASIC_METHODS = ['table', 'terms', 'rewrite'];
@@ -56,7 +56,7 @@ export const rewrittenBy = (goal, g, method, rule, params) =>
 
 /** ∫term as {coefficient, plan}, with its constant factor outside. */
 export function solvePart(goal, term, range) {
-  const [coefficient, rest] = C.splitConstant(term, X);
+  const [coefficient, rest] = splitConstant(term);
   const plan = goal.solve(rest, range);
   return plan && { coefficient, plan };
 }

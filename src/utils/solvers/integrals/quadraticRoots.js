@@ -11,10 +11,10 @@ import { splitInto } from './linearity.js';
 import { lowestTerms } from './lowestTerms.js';
 import { decompose } from './partialFractions.js';
 import { radicandsOf, removeRoot, withRoot } from './rationalizing.js';
-import { U, X, firstFound, isRational, isRoot, polynomialOf, separate, square } from './shapes.js';
+import { U, X, firstFound, inverse, isRational, isRoot, polynomialOf, separate, square } from './shapes.js';
 import { ALL_REALS } from './signs.js';
 import { backToX, definitionOf } from './substitution.js';
-import { solveIdentity } from './unknowns.js';
+import { solveIdentity, timesPolynomial } from './unknowns.js';
 import { termsInOrder } from './worksheet.js';
 
 /** f as {top, bottom, radicand, kernel}, meaning (top/bottom)·kernel, where the kernel is 1/√radicand. */
@@ -83,14 +83,15 @@ export function quotientByRoot(goal) {
   });
 }
 
-/** A linear numerator over a quadratic, as a sum of the two numerators that `quotientByRoot` can take. */
-function matchedNumerators(form) {
-  const { top, bottom, radicand } = form;
-  const slopes = P.degree(bottom) === 2 ? quotientsFor(form).map((L) => P.primitive(slopeNumerator(L, radicand))) : [];
+/** top/bottom for a quadratic bottom, as a sum over the two numerators that `quotientByRoot` can take. */
+function matchedNumerators(top, form) {
+  const { bottom, radicand } = form;
+  const slopes = P.degree(bottom) === 2 ? quotientsFor(form).map((L) => slopeNumerator(L, radicand)) : [];
   const values = slopes.length === 2 && solveIdentity(slopes, top);
-  return values
-    ? slopes.map((slope, i) => C.mul(C.num(values[i]), C.div(polynomialOf(slope), polynomialOf(bottom))))
-    : [];
+  if (!values) return undefined;
+  return slopes.flatMap((slope, i) =>
+    timesPolynomial(P.scale(slope, values[i]).reverse(), inverse(polynomialOf(bottom))),
+  );
 }
 
 /** Splits the rational function that multiplies 1/√Q. */
@@ -99,10 +100,9 @@ export function splitBesideRoot(goal) {
   if (!form || P.degree(form.radicand) !== 2 || P.degree(form.bottom) < 1) return undefined;
   const { top, bottom, kernel } = form;
   const { quotient, remainder } = P.divide(top, bottom);
-  const fractions = decompose(remainder, bottom)?.terms ?? [];
-  const pieces = quotient.length ? [...termsInOrder(polynomialOf(quotient)), ...fractions] : fractions;
-  const split = (pieces.length > 1 ? pieces : matchedNumerators(form)).filter((piece) => !C.isZero(piece));
-  if (split.length < 2 || !fractions.length) return undefined;
+  const fractions = matchedNumerators(remainder, form) ?? decompose(remainder, bottom)?.terms;
+  const split = fractions && [...(quotient.length ? termsInOrder(polynomialOf(quotient)) : []), ...fractions];
+  if (!split || split.length < 2) return undefined;
   const terms = split.map((piece) => C.mul(piece, kernel));
   return splitInto(goal, terms, 'partialFractions', (sheet) => {
     const fraction = lowestTerms(C.div(goal.f, kernel));

@@ -16,6 +16,7 @@ import {
   polynomialOf,
   powerOf,
   replaceParts,
+  splitConstant,
 } from './shapes.js';
 import { signOf } from './signs.js';
 import { compactTrig, isWave } from './trigForms.js';
@@ -24,10 +25,7 @@ import { compactTrig, isWave } from './trigForms.js';
 function factorsOfRadicand(radicand) {
   const fraction = isRational(radicand) && asRationalFunction(radicand, X);
   if (!fraction) {
-    const [constant, rest] = C.splitConstant(
-      radicand.kind === 'add' ? C.mul(...splitCommonFactor(radicand)) : radicand,
-      X,
-    );
+    const [constant, rest] = splitConstant(radicand.kind === 'add' ? C.mul(...splitCommonFactor(radicand)) : radicand);
     const factors = C.factorsOf(rest).map((factor) =>
       C.isInteger(C.exponentOf(factor))
         ? { base: C.baseOf(factor), power: powerOf(factor) }
@@ -130,6 +128,6 @@ export const rootConjugate = (goal) =>
 /** The same integrand as one fraction, where that is shorter. */
 export function shorterFraction(goal) {
   const g = lowestTerms(goal.f);
-  const isShorter = C.size(C.splitConstant(g, X)[1]) < C.size(goal.f) || goal.f.kind === 'add';
+  const isShorter = C.size(splitConstant(g)[1]) < C.size(goal.f) || goal.f.kind === 'add';
   return isShorter && g.kind !== 'add' ? rewrittenBy(goal, g, 'rewrite', 'integral.fraction.single') : undefined;
 }

@@ -9,7 +9,7 @@ export const U = C.sym('u');
 
 const LOGS_AND_INVERSES = new Set(['ln', 'log', 'asin', 'acos', 'atan', 'asec', 'asinh', 'acosh', 'atanh']);
 
-export const hasX = (a) => C.contains(a, X);
+export const hasX = (a) => a.key.includes(X.key);
 export const isX = (a) => a.key === X.key;
 export const inverse = (a) => C.pow(a, C.MINUS_ONE);
 export const square = (a) => C.pow(a, C.TWO);
@@ -46,8 +46,13 @@ export const isPolynomial = (a) =>
 /** A product as [the factors that pass `test`, the others]. */
 export function separate(a, test) {
   const factors = C.factorsOf(a);
-  return [C.mul(...factors.filter(test)), C.mul(...factors.filter((factor) => !test(factor)))];
+  const passed = factors.filter(test);
+  if (passed.length === factors.length || !passed.length) return passed.length ? [a, C.ONE] : [C.ONE, a];
+  return [C.mul(...passed), C.mul(...factors.filter((factor) => !passed.includes(factor)))];
 }
+
+/** A product as [its constant factor, the rest]. */
+export const splitConstant = (a) => separate(a, (factor) => !hasX(factor));
 
 function degreeOf(a) {
   if (!hasX(a) || isX(a)) return isX(a) ? 1 : 0;
@@ -59,8 +64,7 @@ function degreeOf(a) {
 /** The canonical coefficients, constant first, of a polynomial of just this degree. */
 export function coefficients(a, degree) {
   if (degreeOf(a) !== degree) return undefined;
-  if (isX(a)) return [C.ZERO, C.ONE];
-  const found = P.coefficientsOf(a, X);
+  const found = P.fromCanonical(a, X)?.map(C.num) ?? P.coefficientsOf(a, X);
   return found?.length === degree + 1 ? found : undefined;
 }
 

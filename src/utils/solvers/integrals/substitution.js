@@ -25,6 +25,7 @@ import {
   partsWhere,
   powerOf,
   separate,
+  splitConstant,
 } from './shapes.js';
 import { table } from './table.js';
 import { hasTrig, inSinesAndCosines } from './trigForms.js';
@@ -37,7 +38,7 @@ export const backToX = (a) => C.substitute(a, U, X);
 /** u = …, du = … dx, and that again without its constant factor. */
 export function definitionOf(outer, next, inner, slope = differentiate(inner, X)) {
   const facts = [W.eq(next.symbol, outer.show(inner)), W.eq(next.differential(C.ONE), outer.differential(slope))];
-  const [constant, rest] = C.splitConstant(slope, X);
+  const [constant, rest] = splitConstant(slope);
   return C.isOne(constant) ? facts : [...facts, W.eq(next.differential(inverse(constant)), outer.differential(rest))];
 }
 
@@ -95,13 +96,14 @@ function divideBySlope(f, g) {
 
 const trials = new WeakMap();
 
-function trialsOf(f) {
-  if (!trials.has(f))
+function trialsOf(goal) {
+  const { f } = goal;
+  if (!trials.has(goal))
     trials.set(
-      f,
+      goal,
       candidatesIn(f).flatMap((g) => ifDefined(() => divideBySlope(f, g)) ?? []),
     );
-  return trials.get(f);
+  return trials.get(goal);
 }
 
 /** The trial once g = shift + scale·core has been solved for its core. */
@@ -133,8 +135,8 @@ const isTermwise = (integrand) =>
 
 /** The derivative of an inner function is a factor. Powers of sin 2x are left to the trigonometric techniques. */
 export function innerDerivative(goal) {
-  const all = trialsOf(goal.f);
-  const isStandard = ({ integrand }) => table({ f: C.splitConstant(backToX(integrand), X)[1] });
+  const all = trialsOf(goal);
+  const isStandard = ({ integrand }) => table({ f: splitConstant(backToX(integrand))[1] });
   const exact = all.filter((trial) => trial.integrand && (!hasTrig(goal.f) || !isLinear(trial.g) || isStandard(trial)));
   if (!exact.length) return undefined;
   const isWider = ({ g, integrand }) => !integrand && exact.some((trial) => C.equals(trial.g, coreOf(g)?.core ?? g));
@@ -145,7 +147,7 @@ export function innerDerivative(goal) {
 export const linearInner = (goal) =>
   easiestFirst(
     goal,
-    trialsOf(goal.f).filter(({ g, integrand }) => integrand && isLinear(g)),
+    trialsOf(goal).filter(({ g, integrand }) => integrand && isLinear(g)),
   );
 
 /** x⁴(1 − x)²⁰ and x³√(4 − x²): with u for the awkward bracket, the rest multiplies out. */
@@ -154,7 +156,7 @@ export function awkwardBracket(goal) {
   const weight = (factor) => (isSumPower(factor) ? powerOf(factor) : Infinity);
   const worst = brackets.reduce((a, b) => (weight(b) > weight(a) ? b : a), brackets[0]);
   if (!worst || weight(worst) < LOWEST_POWER_WORTH_KEEPING || powerOf(worst) === -1) return undefined;
-  const trial = trialsOf(goal.f).find(({ g }) => C.equals(g, C.baseOf(worst)));
+  const trial = trialsOf(goal).find(({ g }) => C.equals(g, C.baseOf(worst)));
   const solved = trial && solvedForCore(trial);
   if (!solved || !isTermwise(solved.integrand)) return undefined;
   const isLonger = (factor) => isSumPower(factor) && powerOf(factor) >= weight(worst);
@@ -164,7 +166,7 @@ export function awkwardBracket(goal) {
 /** Any inner function, where the x that is left can be written in terms of it. */
 export function anyInner(goal) {
   const isWorthTrying = ({ g, integrand }) => !integrand && !isRoot(g) && !isLinear(g) && !isPowerOfX(g);
-  const options = trialsOf(goal.f)
+  const options = trialsOf(goal)
     .filter(isWorthTrying)
     .flatMap((trial) => solvedForCore(trial) ?? []);
   return easiestFirst(
@@ -175,7 +177,7 @@ export function anyInner(goal) {
 
 /** x²/(πx + 1) and x ln²(x + 1): u for the one linear function that stands inside something. */
 export function shiftedVariable(goal) {
-  const [trial, ...others] = trialsOf(goal.f).filter(({ g }) => isLinear(g) && !C.factorsOf(goal.f).includes(g));
+  const [trial, ...others] = trialsOf(goal).filter(({ g }) => isLinear(g) && !C.factorsOf(goal.f).includes(g));
   if (others.length) return undefined;
   const solved = trial && solvedForCore(trial);
   return solved && easiestFirst(goal, [solved]);

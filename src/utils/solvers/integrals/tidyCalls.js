@@ -5,7 +5,17 @@ import { expand } from '../../algebra/expand.js';
 import { splitCommonFactor } from '../../algebra/fractions.js';
 import { lowestTerms } from './lowestTerms.js';
 import { timesTerms } from './plans.js';
-import { X, hasPart, hasX, isExponential, isLogOrInverse, isRoot, powerOf, replaceParts, smallest } from './shapes.js';
+import {
+  hasPart,
+  hasX,
+  isExponential,
+  isLogOrInverse,
+  isRoot,
+  powerOf,
+  replaceParts,
+  smallest,
+  splitConstant,
+} from './shapes.js';
 import { signOf } from './signs.js';
 import { hasTrig, inSinesAndCosines } from './trigForms.js';
 
@@ -49,9 +59,7 @@ function logOfSize(a, context) {
 
 /** 2x − √2 is a constant times √2x − 1. */
 function withFewestSurds(sum) {
-  const surds = sum.args
-    .map((term) => C.withoutCoefficient(C.splitConstant(term, X)[0]))
-    .filter((surd) => !C.isOne(surd));
+  const surds = sum.args.map((term) => C.withoutCoefficient(splitConstant(term)[0])).filter((surd) => !C.isOne(surd));
   const weight = (a) => C.size(a) + a.args.filter((term) => !Q.isOne(Q.abs(C.coefficientOf(term)))).length / 4;
   const forms = surds.map((surd) => splitCommonFactor(expand(C.div(sum, surd)))[1]).filter(isSum);
   return forms.reduce((best, form) => (weight(form) < weight(best) ? form : best), sum);
@@ -59,7 +67,7 @@ function withFewestSurds(sum) {
 
 /** `a` as a product without constant factors or fractions within fractions. */
 function plainProduct(a) {
-  const [, product] = C.splitConstant(isNested(a) ? lowestTerms(a) : a, X);
+  const [, product] = splitConstant(isNested(a) ? lowestTerms(a) : a);
   const plain = (base) => (isSum(base) ? withFewestSurds(base) : base);
   return C.mul(
     ...C.factorsOf(product).map((factor) =>
@@ -70,7 +78,7 @@ function plainProduct(a) {
 
 /** A term as [coefficient, logarithm], if it is a constant multiple of one. */
 function asLogarithm(term) {
-  const [coefficient, log] = term.key.includes('ln(') ? C.splitConstant(term, X) : [];
+  const [coefficient, log] = term.key.includes('ln(') ? splitConstant(term) : [];
   return log && C.isFn(log, 'ln') ? [coefficient, log] : [];
 }
 
@@ -109,7 +117,7 @@ export function mergeLogarithms(value, { range, integrand }) {
   return logs.reduce((sum, [term, coefficient, log]) => {
     const partners = logs.filter(([, size]) => C.equals(size, C.neg(coefficient)));
     const rivals = logs.filter(([, size]) => C.equals(size, coefficient));
-    if (partners.length !== 1 || rivals.length !== 1 || C.looksNegative(coefficient)) return sum;
+    if (partners.length !== 1 || rivals.length !== 1 || !(C.constantSign(coefficient) > 0)) return sum;
     const [[other, , otherLog]] = partners;
     if (isAmongOthers && C.size(log) !== C.size(otherLog)) return sum;
     const quotient = C.div(insideOf(log), insideOf(otherLog));

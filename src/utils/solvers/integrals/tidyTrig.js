@@ -2,12 +2,12 @@
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
 import { lowestTerms } from './lowestTerms.js';
-import { U, X, coefficients, hasPart, isRational, replaceParts, smallest, square } from './shapes.js';
+import { U, X, coefficients, hasPart, isRational, replaceParts, smallest, splitConstant, square } from './shapes.js';
 import { compactTrig, familyOf, functionsOf, hasTrig, inSinesAndCosines, roleOf, trigCallsIn } from './trigForms.js';
 
 /** A term as [coefficient, argument], if it is a constant multiple of an arctangent. */
 function asArctangent(term) {
-  const [coefficient, call] = term.key.includes('atan(') ? C.splitConstant(term, X) : [];
+  const [coefficient, call] = term.key.includes('atan(') ? splitConstant(term) : [];
   return call && C.isFn(call, 'atan') ? [coefficient, call.args[0]] : [];
 }
 

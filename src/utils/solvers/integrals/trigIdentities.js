@@ -22,6 +22,7 @@ import {
   powerOf,
   replaceParts,
   separate,
+  splitConstant,
   square,
 } from './shapes.js';
 import {
@@ -150,7 +151,7 @@ export function commonAngle(goal) {
 function asOnePlusWave(sum) {
   if (sum.kind !== 'add' || sum.args.length !== 2) return undefined;
   const [constant, moving] = hasX(sum.args[0]) ? [sum.args[1], sum.args[0]] : sum.args;
-  const [coefficient, wave] = C.splitConstant(moving, X);
+  const [coefficient, wave] = splitConstant(moving);
   const sign = hasX(constant) ? NaN : C.toNumber(C.div(coefficient, constant));
   const fits = isWave(wave) && isLinear(wave.args[0]) && (familyOf(wave) === CIRCULAR || roleOf(wave) === 'cos');
   return fits && Math.abs(sign) === 1 ? { scale: constant, sign, wave } : undefined;

@@ -6,7 +6,7 @@ import { expand } from '../../algebra/expand.js';
 import * as W from '../../expr/written.js';
 import { returning } from './cyclicParts.js';
 import { rewritten, rewrittenBy } from './plans.js';
-import { U, X, isCounting, isLinear, square } from './shapes.js';
+import { U, X, isCounting, isLinear, splitConstant, square } from './shapes.js';
 import { substitute } from './substitution.js';
 import { asMonomial, compactMonomial, compactTrig, functionsOf } from './trigForms.js';
 
@@ -81,7 +81,7 @@ function halveAngles(goal, { sin, cos }, { family, angle }, m, n) {
     [square(cos), C.div(C.add(C.ONE, double.cos), C.TWO), (n - shared) / 2],
   ].filter(([, , count]) => count > 0);
   const lowered = C.mul(...identities.map(([, right, count]) => power(right, count)));
-  const isOpen = lowered.kind === 'mul' && C.splitConstant(lowered, X)[1].kind === 'add';
+  const isOpen = lowered.kind === 'mul' && splitConstant(lowered)[1].kind === 'add';
   const terms = isOpen ? lowered : expand(lowered);
   return rewritten(goal, terms, 'trigEven', (sheet) => {
     const used = W.list(...identities.map(([left, right]) => identity(sheet, left, right)));
@@ -105,7 +105,7 @@ function oddSecant(goal, secant, tangent, tangentSquared, n) {
   const u = power(secant, n - 2);
   const v = C.mul(tangent, C.div(square(secant), differentiate(tangent, X)));
   const left = C.mul(v, differentiate(u, X));
-  const [coefficient] = C.splitConstant(left, X);
+  const [coefficient] = splitConstant(left);
   return returning(goal, {
     stages: [{ u, dv: square(secant), v }],
     remainder: expand(C.mul(coefficient, u, tangentSquared)),

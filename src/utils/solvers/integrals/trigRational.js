@@ -22,6 +22,7 @@ import {
   partsWhere,
   replaceParts,
   separate,
+  splitConstant,
   square,
 } from './shapes.js';
 import { ALL_REALS } from './signs.js';
@@ -81,7 +82,7 @@ export function bySymmetry(goal) {
 
 /** [c, a, b] for c + a sin x + b cos x. */
 function waveCoefficients(sum, { sin, cos }) {
-  const terms = C.termsOf(expand(sum)).map((term) => C.splitConstant(term, X));
+  const terms = C.termsOf(expand(sum)).map((term) => splitConstant(term));
   const basis = [C.ONE, sin, cos];
   if (!terms.every(([, wave]) => basis.some((part) => C.equals(part, wave)))) return undefined;
   return basis.map((part) => C.add(...terms.filter(([, wave]) => C.equals(part, wave)).map(([size]) => size)));

@@ -67,7 +67,7 @@ function substituteAngle(goal, quadratic, put) {
   const halfTurn = C.mul(C.HALF, C.PI, C.sub(C.ONE, C.div(X, C.abs(X))));
 
   const inAngles = replaceParts(goal.f, (part) => {
-    if (C.equals(part, angle)) return X;
+    if (put !== 'sec' && C.equals(part, angle)) return X;
     if (isX(part)) return x;
     return C.equals(C.baseOf(part), quadratic) ? C.pow(rootInAngle, C.mul(C.TWO, C.exponentOf(part))) : undefined;
   });

@@ -6,7 +6,8 @@ import { readRows } from './rows.js';
 export const MAX_MATRIX_SIZE = 6;
 
 const QUOTED_GRID = /^"[^"\n]*"(?:[ \n]"[^"\n]*")*$/;
-const LONGEST_QUOTED_GRID = 20000;
+// Far more than 36 entries and their headings can fill.
+const LONGEST_TEXT = 20000;
 // Two tabs, commas or semicolons in a row are how a spreadsheet writes an empty cell.
 const HOLE = /\t *\t|[,;] *[,;]/;
 
@@ -32,14 +33,15 @@ const withHoles = (row, text) =>
 
 /** {rows, passedOver, locale} as readRows gives them, but always a rectangle within the size limit, or an InputError. */
 export function readGrid(text, locale) {
-  const isQuoted = text.length <= LONGEST_QUOTED_GRID && QUOTED_GRID.test(text);
+  const tooBig = msg('matrix.input.tooBig', { limit: MAX_MATRIX_SIZE });
+  if (text.length > LONGEST_TEXT) throw new InputError(tooBig, LONGEST_TEXT);
+  const isQuoted = QUOTED_GRID.test(text);
   const read = isQuoted ? { rows: readQuoted(text), passedOver: [], locale } : readRows(text, { locale });
   if (read.rows.length === 0) throw new InputError(msg('input.empty'), 0, text.length);
   const refuse = (reason, { position, length }) => {
     throw new InputError(reason, position, length);
   };
 
-  const tooBig = msg('matrix.input.tooBig', { limit: MAX_MATRIX_SIZE });
   if (read.rows.length > MAX_MATRIX_SIZE) refuse(tooBig, read.rows[MAX_MATRIX_SIZE][0]);
   const rows = read.rows.map((row) => (isQuoted ? row : withHoles(row.slice(0, MAX_MATRIX_SIZE + 1), text)));
   rows.forEach((row, i) => {

@@ -8,8 +8,11 @@ import { AppText, Button, Chips, Column, Row, space, useTheme, useWording } from
 
 const ABOVE = { series: 0, hatch: 'up' };
 const BELOW = { series: 1, hatch: 'down' };
-const STRIPS = { series: 2, opacity: 0.2 };
-const BOUNDS = ['lower', 'upper'];
+const STRIPS = { series: 2, opacity: 0.14, width: 1.5 };
+const BOUNDS = [
+  { testID: 'area-lower', labelKey: 'definite.lower' },
+  { testID: 'area-upper', labelKey: 'definite.upper' },
+];
 // The axis itself carries the handles and the hatching, so its numbers go under the picture.
 const NUMBERS_BELOW = { bottom: 24 };
 const FIRST_STRIP_COUNT = 6;
@@ -65,13 +68,13 @@ export function IntegralArea({ viz, answerShown, onSolve }) {
   const labels = ends.map(({ tree }, i) => {
     const x = placeOf(bounds[i]);
     const inward = x + ((i ? -1 : 1) * (view.xMax - view.xMin)) / 50;
-    return { x, y: 0, content: tree, side: f(inward) < 0 ? 'above' : 'below', gap: 10 };
+    return { x, y: 0, content: tree, side: f(inward) < 0 ? 'above' : 'below', gap: 15 };
   });
-  const handles = BOUNDS.map((name, i) => (
+  const handles = BOUNDS.map(({ testID, labelKey }, i) => (
     <Handle
-      key={name}
-      testID={`area-${name}`}
-      label={t(`definite.${name}`)}
+      key={testID}
+      testID={testID}
+      label={t(labelKey)}
       x={placeOf(bounds[i])}
       y={0}
       value={bounds[i]}
@@ -123,11 +126,11 @@ export function IntegralArea({ viz, answerShown, onSolve }) {
       {isMoved && (
         <Row>
           <Button
-            label={t('definite.area.solve')}
+            label={t('plot.solveThis')}
             disabled={ends[0].x === ends[1].x && !Number.isFinite(ends[0].x)}
             onPress={() => onSolve({ lower: wording.text(ends[0].tree), upper: wording.text(ends[1].tree) })}
           />
-          <Button look="quiet" label={t('definite.area.reset')} onPress={() => setBounds(model.start)} />
+          <Button look="quiet" label={t('plot.reset')} onPress={() => setBounds(model.start)} />
         </Row>
       )}
     </VizFrame>

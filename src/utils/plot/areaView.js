@@ -17,18 +17,18 @@ const MOST_STOPS = 110;
 const SAMPLES = 160;
 const REACHES = [2, 4, 6, 10, 20, 50, 100, 1000, 1e4, 1e6];
 const USUAL_REACH = 10;
+const UNEVEN_SHARES = [0.03, 0.13, 0.29, 0.41, 0.53, 0.67, 0.83, 1];
 
 const heightsBetween = (f, from, to) =>
   Array.from({ length: SAMPLES + 1 }, (_, i) => f(from + ((to - from) * i) / SAMPLES)).filter(Number.isFinite);
 
+/** The greatest height from `near` to `far` away from `start`, on one side. Several samples see through waves. */
+const tallest = (f, start, side, near, far) =>
+  Math.max(...UNEVEN_SHARES.map((share) => Math.abs(f(start + side * (near + share * (far - near)))) || 0));
+
 /** How far to show a range that runs to infinity: until the curve has died down, if it does. */
-function reachFrom(f, start, direction) {
-  const tallest = (near, far) =>
-    Math.max(
-      0,
-      ...[0.13, 0.41, 0.67, 1].map((share) => Math.abs(f(start + direction * (near + share * (far - near)))) || 0),
-    );
-  const hasFaded = (reach) => tallest(reach, 2 * reach) < 0.05 * tallest(0, reach);
+function reachFrom(f, start, side) {
+  const hasFaded = (reach) => tallest(f, start, side, reach, 2 * reach) < 0.08 * tallest(f, start, side, 0, reach);
   const scale = Math.max(1, Math.abs(start) / 4);
   return scale * (REACHES.find((reach) => hasFaded(reach * scale)) ?? USUAL_REACH);
 }
@@ -76,7 +76,8 @@ export function areaView({ tree, variable, lower, upper }, f) {
     .slice(1)
     .filter((piece) => piece.from.open)
     .map((piece) => piece.from.x);
-  const grows = (x, side) => Math.abs(f(x + side * 1e-6 * width)) > 1.3 * Math.abs(f(x + side * 1e-3 * width));
+  const heightNear = (x, side, share) => tallest(f, x, side, share * width, 2 * share * width);
+  const grows = (x, side) => heightNear(x, side, 1e-6) > 1.5 * heightNear(x, side, 1e-3);
   const poles = holes.filter((x) => grows(x, -1) || grows(x, 1));
 
   const tolerance = 1e-9 * width;

@@ -8,7 +8,7 @@ import { findLimit } from '../limits/index.js';
 import { openEndOf } from './setUp.js';
 import { writeValue } from './exactValue.js';
 
-const COMPARISON_BUDGET = 10000;
+const COMPARISON_BUDGET = 5000;
 
 function compareWithPower(part, variable, power) {
   const end = openEndOf(part);

@@ -29,6 +29,8 @@ function confirmedDecimal(exact, numeric, { lower, upper }) {
   const error = C.isNum(exact) ? 0 : measure(writeValue(exact)).error || 0;
   const isAccurate = error <= 1e-11 * Math.abs(value);
   if (!numeric) return error <= 1e-8 * Math.abs(value) ? value : undefined;
+  // A function that is 0 throughout, such as sin²x + cos²x − 1, leaves only rounding to compare with.
+  if (C.isZero(exact) && numeric.size < 1e-14 * (upper.approx - lower.approx)) return 0;
   // Bounds that are close beside their size lose digits as doubles.
   const blur = (1e-14 * Math.abs(upper.approx)) / (upper.approx - lower.approx) || 0;
   const allowed = (1e-5 + blur) * numeric.size + 16 * error;

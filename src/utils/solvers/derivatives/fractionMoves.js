@@ -11,16 +11,19 @@ const MAX_EXPANDED_TERMS = 64;
 export const isSum = (a) => a.kind === 'add';
 export const isBelow = (a) => a.kind === 'pow' && C.isNum(a.args[1]) && C.looksNegative(a.args[1]);
 export const sharedNumber = (sum) => C.termsOf(sum).map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
-export const valueOf = ({ top, bottom }) => (C.isOne(bottom) ? top : C.div(top, bottom));
+/** Kept on the fraction, since most moves ask for it. */
+export const valueOf = (fraction) =>
+  (fraction.value ??= C.isOne(fraction.bottom) ? fraction.top : C.div(fraction.top, fraction.bottom));
 
 export function asFraction(a) {
   const factors = C.factorsOf(a).filter((factor) => !C.isNum(factor));
   const coefficient = C.coefficientOf(a);
-  if (Q.isInteger(coefficient) && !factors.some(isBelow)) return { top: a, bottom: C.ONE };
+  if (Q.isInteger(coefficient) && !factors.some(isBelow)) return { top: a, bottom: C.ONE, value: a };
   const below = factors.filter(isBelow).map((factor) => C.pow(factor, C.MINUS_ONE));
   return {
     top: C.mul(C.num(Q.numerator(coefficient)), ...factors.filter((factor) => !isBelow(factor))),
     bottom: C.mul(C.num(Q.denominator(coefficient)), ...below),
+    value: a,
   };
 }
 
@@ -125,14 +128,22 @@ function takeOut({ top, bottom }, isWorthIt) {
 export const commonFactor = (fraction) => takeOut(fraction, (common) => !C.isOne(common));
 
 /** A shared bracket comes out before multiplying out would hide it. */
-export const commonBracket = (fraction) =>
-  takeOut(fraction, (common) => C.factorsOf(common).some((factor) => isSum(C.baseOf(factor))));
+export function commonBracket(fraction) {
+  const hasBracket = (term) => C.factorsOf(term).some((factor) => isSum(C.baseOf(factor)));
+  const couldShare = C.factorsOf(fraction.top).some((sum) => isSum(sum) && sum.args.every(hasBracket));
+  return couldShare ? takeOut(fraction, hasBracket) : undefined;
+}
 
 export function cancel(fraction) {
-  if (C.isOne(fraction.bottom)) return undefined;
+  const { top, bottom } = fraction;
+  const isAbove = (below) =>
+    C.factorsOf(top).some(
+      (factor) => C.equals(C.baseOf(factor), C.baseOf(below)) || (C.isNum(factor) && C.isNum(below)),
+    );
+  if (C.isOne(bottom) || !C.factorsOf(bottom).some(isAbove)) return undefined;
   const reduced = asFraction(valueOf(fraction));
-  if (C.equals(reduced.bottom, fraction.bottom)) return undefined;
-  return { ...reduced, key: 'derivative.tidy.cancel', params: { factor: C.div(fraction.bottom, reduced.bottom) } };
+  if (C.equals(reduced.bottom, bottom)) return undefined;
+  return { ...reduced, key: 'derivative.tidy.cancel', params: { factor: C.div(bottom, reduced.bottom) } };
 }
 
 /** The one letter or function that a sum could be a polynomial in. */

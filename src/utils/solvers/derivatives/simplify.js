@@ -68,9 +68,10 @@ const isPolynomial = (a) =>
 
 function bestMoves(value) {
   let best = { moves: [], cost: clutter(value) * REQUIRED_GAIN };
+  const start = F.asFraction(value);
   function follow(route, earlier) {
     let moves = earlier;
-    let fraction = moves[moves.length - 1] ?? F.asFraction(value);
+    let fraction = moves[moves.length - 1] ?? start;
     for (const move of route) {
       const next = move(fraction);
       if (!next) continue;

@@ -3,7 +3,7 @@ import { spend } from '../../number/budget.js';
 import { mentions } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { frameOf } from './frames.js';
-import { A, columnOf, entryName, isUnit, matrixOf, operand, productOf } from './writing.js';
+import { A, columnOf, det, entryName, isUnit, matrixOf, operand, productOf } from './writing.js';
 
 const determinantOf = (rows) => matrixOf(rows, { bars: true });
 const crossOut = (rows, [row, column]) =>
@@ -20,6 +20,8 @@ function multiplied(trees) {
 
 const signedSum = (terms, trees) =>
   W.add(...terms.map(({ negative }, i) => (negative ? W.neg(trees[i]) : i > 0 ? operand(trees[i]) : trees[i])));
+
+const solvedFrame = (frame, value) => ({ frame: frame({ title: W.eq(det(A), value.tree) }) });
 
 function isTriangular(ring, rows) {
   const isClear = (side) => rows.every((row, i) => row.every((cell, j) => side * (i - j) <= 0 || ring.isZero(cell)));
@@ -55,15 +57,20 @@ export function expandByCofactors(ring, derivation, start, { keepFactors = false
     });
     if (keep) return factors;
     const value = factors.reduce(ring.mul);
-    work.step('matrix.determinant.multiply', {}, value.tree);
+    work.step('matrix.determinant.multiply', {}, value.tree, solvedFrame(frame, value));
     return [value];
   }
 
-  function total(work, terms) {
+  function total(work, terms, frame) {
     const products = terms.map(({ factors }) => factors.reduce(ring.mul));
     const value = products.map((cell, i) => (terms[i].negative ? ring.neg(cell) : cell)).reduce(ring.add);
     work.step('matrix.determinant.multiply', {}, signedSum(terms, treesOf(products)));
-    work.step(hasLambda(value.tree) ? 'matrix.determinant.collect' : 'matrix.determinant.total', {}, value.tree);
+    work.step(
+      hasLambda(value.tree) ? 'matrix.determinant.collect' : 'matrix.determinant.total',
+      {},
+      value.tree,
+      solvedFrame(frame, value),
+    );
     return [value];
   }
 
@@ -78,7 +85,7 @@ export function expandByCofactors(ring, derivation, start, { keepFactors = false
     work.step('matrix.determinant.twoByTwo', {}, termsTree(terms), {
       frame: frame({ changed: [0, 1].map((i) => [i, i]) }),
     });
-    return total(work, terms);
+    return total(work, terms, frame);
   }
 
   /** One step for a minor, with its own expansion folded under it. */
@@ -123,7 +130,10 @@ export function expandByCofactors(ring, derivation, start, { keepFactors = false
     const signs = rows.map((_, k) => ((index + k) % 2 ? '−' : '+')).join(' ');
     const rule = isRow ? 'matrix.determinant.alongRow' : 'matrix.determinant.downColumn';
     const plainRule = places.length === rows.length ? 'matrix.determinant.alongFirstRow' : rule;
-    work.step(plainRule, { n: index + 1, signs }, signedSum(terms, withMinors), { frame: frame({ changed: places }) });
+    work.step(plainRule, { n: index + 1, signs }, signedSum(terms, withMinors), {
+      changed: [],
+      frame: frame({ changed: places }),
+    });
 
     const staysProduct = keep && terms.length === 1;
     const [rowIds, columnIds] = id.split(' ');
@@ -137,7 +147,7 @@ export function expandByCofactors(ring, derivation, start, { keepFactors = false
       };
     });
     work.step('matrix.determinant.substitute', {}, termsTree(worked));
-    if (!staysProduct) return total(work, worked);
+    if (!staysProduct) return total(work, worked, frame);
     return worked[0].negative ? [ring.neg(ring.one), ...worked[0].factors] : worked[0].factors;
   }
 

@@ -46,9 +46,9 @@ function byRowReduction(arithmetic, derivation, rows) {
   const value = work.negated ? arithmetic.neg(size) : size;
   derivation
     .step('matrix.determinant.triangular', {}, work.negated ? W.neg(product) : product, {
-      frame: frameOf(W.sym('U'), work.rows, { changed: diagonal.map((_, k) => [k, k]) }),
+      frame: frameOf(det(A), work.rows, { changed: diagonal.map((_, k) => [k, k]) }),
     })
-    .step('matrix.determinant.multiply', {}, value.tree);
+    .step('matrix.determinant.multiply', {}, value.tree, { frame: frameOf(W.eq(det(A), value.tree), work.rows) });
   return { value, method: ROW_REDUCTION };
 }
 

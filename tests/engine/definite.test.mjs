@@ -89,3 +89,7 @@ test('the checker fails a wrong antiderivative, a wrong bound and a principal va
   assert.equal(check(integral('x^2', 0, 2), W.add(integral('x^2', 0, 1), integral('x^2', 1, 3))), false);
   assert.equal(check(integral('1/x', -1, 2), bracket('ln|x|', -1, 2)), false);
 });
+
+test('an exact value too large for a double is given without a decimal', () => {
+  assert.match(english.text(integrate('e^x', '0', '1000').results[0].math), /= e\^1000 - 1$/);
+});

@@ -35,7 +35,7 @@ function cutAtJumps(part, variable) {
 /** {written, value} at an end, with the `limit` where one is needed. It has no `value` if that limit is not finite. */
 function atEnd(antiderivative, variable, end, side) {
   if (!end.exact && Number.isFinite(end.approx)) return undefined;
-  if (!end.open && Number.isFinite(valueNear(antiderivative, variable, end.approx))) {
+  if (!end.open && !Number.isNaN(valueNear(antiderivative, variable, end.approx))) {
     const written = plugIn(antiderivative, variable, ungroup(end.tree));
     const value = ifDefined(() => shortestForm(toCanonical(written)));
     return value && { written, value };

@@ -32,11 +32,11 @@ export const signNear = (tree, where) =>
     return !doubtful && Math.abs(value) > 16 * error ? Math.sign(value) : undefined;
   });
 
-/** Whether the tree has a value at the nearest x where doubles can tell. */
-export const isDefinedNear = (tree, where) =>
+/** Whether the tree is plainly without a value at some x beside the point. */
+export const hasGapNear = (tree, where) =>
   askNearest(where, (x) => {
     const { value, doubtful } = measure(tree, where.variable, x);
-    return doubtful ? undefined : !Number.isNaN(value);
+    return (!doubtful && Number.isNaN(value)) || undefined;
   });
 
 /** Where the values on one side settle, by Richardson extrapolation; undefined if they do not. */

@@ -45,5 +45,5 @@ export const seriesLimit = (tree, where) =>
     const values = [first.value, ...PHASES.slice(1).map((phase) => alongPhase(tree, where, phase).value)];
     const numbers = values.filter((value) => typeof value === 'number');
     if (numbers.some((value) => !limitsAgree(value, numbers[0]))) return OSCILLATES;
-    return numbers.length === values.length ? numbers[0] : undefined;
+    return values.every((value) => limitsAgree(value, values[0])) ? values[0] : undefined;
   });

@@ -2,7 +2,7 @@ import { withinBudget } from '../../number/budget.js';
 import { lower } from '../../expr/lower.js';
 import { mapArgs } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
-import { isDefinedNear } from '../../numeric/nearPoint.js';
+import { hasGapNear } from '../../numeric/nearPoint.js';
 import { NO_VALUES, OSCILLATES, limitsAgree, seriesLimit } from '../../numeric/seriesLimit.js';
 import { HEADING, createApproach } from './approach.js';
 import { solveLimit } from './ladder.js';
@@ -26,7 +26,7 @@ function isConfirmed(outcome, values) {
 
 /** The approach cut down to the sides on which the expression has values; undefined if it has none. */
 export function withinDomain(tree, approach, values = approach.places.map((place) => seriesLimit(tree, place))) {
-  const isEmpty = approach.places.map((place, i) => values[i] === NO_VALUES && isDefinedNear(tree, place) !== true);
+  const isEmpty = approach.places.map((place, i) => values[i] === NO_VALUES && hasGapNear(tree, place));
   if (isEmpty.every(Boolean)) return undefined;
   return isEmpty.includes(true) ? approach.from(isEmpty[0] ? 'right' : 'left') : approach;
 }

@@ -24,7 +24,7 @@ import { lHopital } from './lhopital.js';
 import { takeLogarithm } from './logarithm.js';
 import { oscillation } from './oscillation.js';
 import { SIDES, UNKNOWN, hasValue, infinite } from './outcome.js';
-import { collectTerms, dropBars } from './rewrite.js';
+import { collectTerms, dropBars, unstack } from './rewrite.js';
 import { ratesOfGrowth, shortSeries } from './series.js';
 import { differingSides, eachSide } from './sides.js';
 import { squeeze } from './squeeze.js';
@@ -42,7 +42,17 @@ const nearAPoint = (technique) => (goal) => (goal.approach.isInfinite ? undefine
 const farOut = (technique) => (goal) => (goal.approach.isInfinite ? technique(goal) : undefined);
 
 // Where one of these applies, nothing further down could do better.
-const FIRST = [byLaws, factorAndCancel, differingSides, dropBars, collectTerms, squeeze, sharedExponent, takeLogarithm];
+const FIRST = [
+  unstack,
+  byLaws,
+  factorAndCancel,
+  differingSides,
+  dropBars,
+  collectTerms,
+  squeeze,
+  sharedExponent,
+  takeLogarithm,
+];
 const ALGEBRA = [
   joinLogarithms,
   conjugate,

@@ -62,7 +62,7 @@ function sentence(d, found, goal) {
   if (law === 'exponential') return ['limit.law.exponential', { base: valueOf(parts[0]), exponent: valueOf(parts[1]) }];
   if (law === 'sum' && parts.some(isBounded))
     return ['limit.law.sumWithBounded', { part: parts.find(isInfinite).node }];
-  if (!law || parts.some(isBounded)) return ['limit.law.parts', {}];
+  if (!law || law === 'power' || parts.some(isBounded)) return ['limit.law.parts', {}];
   const pieces = law === 'sum' ? parts : factorsOf(node).map((part) => goal.tendencyOf(productOf([part])));
   return [`limit.law.${law}`, { values: W.list(...pieces.map(valueOf)) }];
 }

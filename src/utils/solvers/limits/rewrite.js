@@ -3,11 +3,12 @@ import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
 import { toWritten } from '../../algebra/toWritten.js';
-import { collect, mentions, rewrite, sameTree } from '../../expr/traverse.js';
+import { collect, mapArgs, mentions, rewrite, sameTree } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { noteSign } from './laws.js';
 
-import { negated } from './product.js';
+import { hasValue } from './outcome.js';
+import { below, factorsOf, negated, productOf } from './product.js';
 
 const countOf = (tree, name) => collect(tree, (node) => node.name === name).length;
 
@@ -25,6 +26,21 @@ export function dropBars(goal) {
   const next = rewrite(tree, (node) => (sameTree(node, bars) ? plain : undefined));
   d.step('limit.bars', { bars, plain }, approach.limit(next));
   return goal.carryOn(d);
+}
+
+/** 1/(1/x) is x, but only once it is written so can 0 be put in. */
+export function unstack(goal) {
+  const { tree, approach, found } = goal;
+  const hasFraction = (node) => below(factorsOf(node)).some(({ base }) => mentions(base, approach.variable));
+  function flattened(node) {
+    const inner = mapArgs(node, flattened);
+    const [first, second] = inner.args;
+    const divisor = inner.type === 'div' ? second : inner.type === 'pow' && second.type === 'neg' && first;
+    return divisor && hasFraction(divisor) ? productOf(factorsOf(inner)) : inner;
+  }
+  const next = hasValue(found) ? flattened(tree) : tree;
+  if (sameTree(next, tree)) return undefined;
+  return goal.carryOn(approach.derive(tree).step('limit.oneFraction', {}, approach.limit(next)));
 }
 
 /** Like terms and powers that collect, and functions that undo each other. */

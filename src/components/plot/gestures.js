@@ -90,6 +90,11 @@ export function PanZoomArea({ onMove, onTap, children, ...props }) {
   const element = useRef(undefined);
   const move = useLatest(onMove);
   const tapped = useLatest(onTap);
+  // On the web, a pinch and the wheel are placed in the window rather than in the view.
+  const zoomAt = useLatest((x, y, zoom) => {
+    const { left, top } = Platform.OS === 'web' ? element.current.getBoundingClientRect() : { left: 0, top: 0 };
+    onMove({ from: [x - left, y - top], zoom });
+  });
   const gesture = useMemo(() => {
     const drag = pan()
       .minDistance(SLOP / 2)
@@ -97,22 +102,21 @@ export function PanZoomArea({ onMove, onTap, children, ...props }) {
       .onChange(({ changeX, changeY }) => move({ from: [0, 0], to: [changeX, changeY] }));
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onChange(({ focalX, focalY, scaleChange }) => move({ from: [focalX, focalY], zoom: scaleChange }));
+      .onChange(({ focalX, focalY, scaleChange }) => zoomAt(focalX, focalY, scaleChange));
     return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap(tapped));
-  }, [move, tapped]);
+  }, [move, zoomAt, tapped]);
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
     const target = element.current;
     function onWheel(event) {
       event.preventDefault();
-      const { left, top } = target.getBoundingClientRect();
       const pixels = event.deltaY * (event.deltaMode ? WHEEL_LINE_PIXELS : 1) * (event.ctrlKey ? TRACKPAD_BOOST : 1);
-      move({ from: [event.clientX - left, event.clientY - top], zoom: Math.exp(-WHEEL_ZOOM * pixels) });
+      zoomAt(event.clientX, event.clientY, Math.exp(-WHEEL_ZOOM * pixels));
     }
     target.addEventListener('wheel', onWheel, { passive: false });
     return () => target.removeEventListener('wheel', onWheel);
-  }, [move]);
+  }, [zoomAt]);
 
   return (
     <Area gesture={gesture} {...props}>

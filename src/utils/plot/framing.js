@@ -4,6 +4,7 @@ import { compile } from '../expr/compile.js';
 import { slopeOf } from '../expr/slope.js';
 import { plugIn } from '../expr/traverse.js';
 import { sym } from '../expr/written.js';
+import { floatCoefficients } from '../numeric/polynomialTurns.js';
 import { findRoots } from '../numeric/roots.js';
 import { breaksOf } from './curveModel.js';
 import { moveView, viewAround } from './viewport.js';
@@ -15,7 +16,7 @@ const TALLEST = 1e300;
 
 /** The roots, turning points and singular points nearest to `centre`. */
 function landmarks(tree, variable, centre) {
-  for (const reach of [12, 1000]) {
+  for (const reach of floatCoefficients(tree, variable) ? [1e6] : [12, 1000]) {
     const range = [centre - reach, centre + reach];
     const zeros = (of) => withinBudget(SEARCH_BUDGET, () => findRoots(of, variable, ...range)) ?? [];
     const found = new Set([

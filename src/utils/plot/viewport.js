@@ -63,6 +63,16 @@ export function moveView(view, { from = [0.5, 0.5], to = from, zoom = 1 }) {
   return around(limited(x), limited(y), width, height);
 }
 
+const CLEAR_OF_EDGE = 0.08;
+
+/** The move for moveView that brings a point at or past an edge to the middle, or undefined if it is in clear sight. */
+export function moveToShow({ xMin, xMax, yMin, yMax }, x, y = (yMin + yMax) / 2) {
+  const from = [(x - xMin) / (xMax - xMin), (yMax - y) / (yMax - yMin)];
+  const to = from.map((share) => (Math.abs(share - 0.5) > 0.5 - CLEAR_OF_EDGE ? 0.5 : share));
+  const isReachable = Math.max(Math.abs(x), Math.abs(y)) <= FURTHEST_CENTRE;
+  return isReachable && to.some((share, i) => share !== from[i]) ? { from, to } : undefined;
+}
+
 function paddedRange(values, padding) {
   const finite = values.filter(Number.isFinite);
   const low = finite.reduce((a, b) => Math.min(a, b), finite[0] ?? 0);

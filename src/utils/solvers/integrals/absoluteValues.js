@@ -49,7 +49,7 @@ function bySign(goal, bars) {
       sheet.move('integral.step.onItsOwn', { integral }, times(found), { substeps: side.derivation.steps });
       if (!C.isZero(offset))
         sheet.move('integral.abs.join', { inside: g }, times(W.add(found, sheet.show(C.neg(offset)))));
-      return sheet.finish('integral.tidy.collect', {}, [C.mul(sheet.factor, value)]);
+      return sheet.finish('integral.step.cancel', {}, [C.mul(sheet.factor, value)]);
     },
   };
 }

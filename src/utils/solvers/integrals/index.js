@@ -2,7 +2,6 @@
 import { withinBudget } from '../../number/budget.js';
 import * as C from '../../algebra/canonical.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
-import { collect } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { checkStep } from '../../steps/check.js';
 import { derive } from '../../steps/derivation.js';
@@ -10,18 +9,10 @@ import { search } from './search.js';
 import { X } from './shapes.js';
 import { ALL_REALS } from './signs.js';
 import { tidyStages } from './tidy.js';
-import { worksheet } from './worksheet.js';
+import { looksAlike, worksheet } from './worksheet.js';
 
 const SEARCH_BUDGET = 60000;
 const TIDY_BUDGET = 30000;
-const ARRANGEMENT = new Set(['add', 'mul', 'neg', 'group']);
-
-/** What is left of a tree when order and brackets are ignored. */
-const ingredients = (tree) =>
-  collect(tree, (node) => !ARRANGEMENT.has(node.type))
-    .map((node) => node.name ?? node.value?.n ?? node.type)
-    .sort()
-    .join();
 
 /**
  * Returns {antiderivative, canonical, steps, method}, all without the constant, or undefined where no technique
@@ -37,7 +28,7 @@ export function findAntiderivative(tree, variable) {
   const derivation = derive(problem, { claim: 'antiderivative', variable });
   const sheet = worksheet(derivation, { letter: variable });
   const value = stages[stages.length - 1]?.value ?? plan.value;
-  if (ingredients(tree) !== ingredients(sheet.show(f))) sheet.rewrite('integral.step.standardForm', {}, f);
+  if (!looksAlike(tree, sheet.show(f))) sheet.rewrite('integral.step.standardForm', {}, f);
   const terms = plan.write(sheet);
   if (terms.length !== C.termsOf(plan.value).length || !C.equals(C.add(...terms), plan.value))
     sheet.finish('integral.tidy.collect', {}, [plan.value]);

@@ -11,6 +11,7 @@ import { rewrittenBy } from './plans.js';
 import { X, hasPart, inverse, isPolynomial, isRational, polynomialOf, powerOf, separate } from './shapes.js';
 import {
   MAX_UNKNOWNS,
+  asNodes,
   compareCoefficients,
   generalPolynomial,
   nameUnknowns,
@@ -123,7 +124,7 @@ function writeCoefficients(sheet, { slots, product, target, columns, values }) {
     sheet.note('integral.fraction.root', { put, letter: letters[places[0]] }, math, options);
     known.push(places[0]);
   }
-  if (known.length < values.length) compareCoefficients(sheet, unknowns, columns, target, known);
+  if (known.length < values.length) compareCoefficients(sheet, unknowns, columns.map(asNodes), asNodes(target), known);
 }
 
 /** The partial fractions of a proper fraction as `terms`, with the working that finds them. */

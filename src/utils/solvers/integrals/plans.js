@@ -23,11 +23,12 @@ export function leadingMethod(method, plans) {
 
 /** One step from a known rule, whose sentence gets {fact}: ∫f dx = value. */
 export function byRule(f, value, rule, paramsFor) {
-  const sentence = (sheet) => msg(rule, { ...paramsFor?.(sheet), fact: W.eq(sheet.integral(f), sheet.show(value)) });
+  const sentence = (sheet) => msg(rule, { fact: W.eq(sheet.integral(f), sheet.show(value)), ...paramsFor?.(sheet) });
   return {
     f,
     value,
     method: 'table',
+    rule,
     sentence,
     write: (sheet) => sheet.finish(rule, sentence(sheet).params, timesTerms(sheet.factor, termsInOrder(value))),
   };

@@ -11,16 +11,27 @@ import { splitInto } from './linearity.js';
 import { lowestTerms } from './lowestTerms.js';
 import { decompose } from './partialFractions.js';
 import { radicandsOf, removeRoot, withRoot } from './rationalizing.js';
-import { U, X, firstFound, inverse, isRational, isRoot, polynomialOf, separate, square } from './shapes.js';
+import {
+  U,
+  X,
+  backToX,
+  firstFound,
+  inverse,
+  isRational,
+  isSquareRoot,
+  polynomialOf,
+  separate,
+  square,
+} from './shapes.js';
 import { ALL_REALS } from './signs.js';
-import { backToX, definitionOf } from './substitution.js';
+import { definitionOf } from './substitution.js';
 import { solveIdentity, timesPolynomial } from './unknowns.js';
 import { termsInOrder } from './worksheet.js';
 
 /** f as {top, bottom, radicand, kernel}, meaning (top/bottom)·kernel, where the kernel is 1/√radicand. */
 function overRoot(f) {
   const [rational, root] = separate(f, isRational);
-  const radicand = isRoot(root) && root.args[1].value.d === 2 && P.fromCanonical(root.args[0], X);
+  const radicand = isSquareRoot(root) && P.fromCanonical(root.args[0], X);
   if (!radicand) return undefined;
   const kernel = C.pow(root.args[0], C.neg(C.HALF));
   const { numerator, denominator } = asRationalFunction(C.div(C.mul(rational, root), kernel), X) ?? {};

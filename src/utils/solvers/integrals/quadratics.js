@@ -68,6 +68,7 @@ export function completeSquare(goal) {
     plan && {
       ...plan,
       method: 'completeSquare',
+      sentence: undefined,
       write(sheet) {
         const shown = C.substitute(completed, U, inner);
         const identity = W.eq(sheet.show(quadratic), sheet.show(shown));

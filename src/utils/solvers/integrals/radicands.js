@@ -12,6 +12,7 @@ import {
   hasPart,
   isRational,
   isRoot,
+  isSquareRoot,
   partsWhere,
   polynomialOf,
   powerOf,
@@ -93,8 +94,6 @@ export const simplifyRoot = (goal) =>
     });
     return C.equals(g, goal.f) ? undefined : rewrittenBy(goal, g, 'rewrite', 'integral.root.simplify', { radicand });
   });
-
-const isSquareRoot = (a) => isRoot(a) && a.args[1].value.d === 2;
 
 /** √a·√b is √(ab) wherever both are defined. */
 export function mergeRoots(goal) {

@@ -10,6 +10,7 @@ import { lowestTerms } from './lowestTerms.js';
 import {
   U,
   X,
+  backToX,
   commonDenominator,
   firstFound,
   hasPart,
@@ -21,7 +22,6 @@ import {
   replaceParts,
 } from './shapes.js';
 import { signOf } from './signs.js';
-import { backToX } from './substitution.js';
 
 const MAX_INDEX = 60;
 
@@ -48,6 +48,7 @@ export function removeRoot(goal, { inner, core, value, quotient, rule = 'integra
   return substituted(goal, {
     inner,
     integrand: lowestTerms(C.mul(backToX(quotient), slope)),
+    raw: () => ({ template: backToX(quotient), slope }),
     method: 'rationalizing',
     introduce(outer, next) {
       const solved = [outer.show(core), next.show(backToX(value))];

@@ -7,22 +7,14 @@ import { constantFactor, expandBrackets, expandToPowers, sumRule } from './linea
 import { commonBase, logOfPower, logOfProduct, splitExponent } from './logsAndPowers.js';
 import { longDivision, partialFractions, singleFraction } from './partialFractions.js';
 import { cancellingParts, denominatorParts, logOrInverseParts, polynomialParts } from './parts.js';
+import { exponentialInner, logarithmInner, powerOfX } from './powerSubstitution.js';
 import { eulerSubstitution, quotientByRoot, splitBesideRoot } from './quadraticRoots.js';
 import { completeSquare, splitNumerator, unitLeadingCoefficient } from './quadratics.js';
 import { mergeRoots, rootConjugate, shorterFraction, simplifyRoot } from './radicands.js';
 import { rationalize, rationalizeByRatio, removeOneRoot } from './rationalizing.js';
 import { firstFound, hasX, isRational } from './shapes.js';
 import { ALL_REALS } from './signs.js';
-import {
-  anyInner,
-  awkwardBracket,
-  exponentialInner,
-  innerDerivative,
-  linearInner,
-  logarithmInner,
-  powerOfX,
-  shiftedVariable,
-} from './substitution.js';
+import { anyInner, awkwardBracket, innerDerivative, linearInner, shiftedVariable } from './substitution.js';
 import { surdFactors } from './surdFactors.js';
 import { table } from './table.js';
 import {
@@ -35,9 +27,10 @@ import {
   trigConjugate,
 } from './trigIdentities.js';
 import { trigPowers } from './trigPowers.js';
-import { auxiliaryAngle, bySymmetry, halfAngleTangent, sumOfWaves, waveQuotient } from './trigRational.js';
+import { bySymmetry, halfAngleTangent } from './trigRational.js';
 import { anyTrigSubstitution, trigSubstitution } from './trigSubstitution.js';
 import { exponentialTimesRational, repeatedDenominator, rootTimesRational } from './undetermined.js';
+import { auxiliaryAngle, sumOfWaves, waveQuotient } from './waveSums.js';
 
 const MAX_DEPTH = 30;
 // Last resorts rarely lead anywhere, so one path may use only this many. That keeps a failure quick.
@@ -125,8 +118,9 @@ const GENERAL = {
 };
 
 function ladderFor(f) {
+  if (!hasX(f)) return { usual: [table], last: [] };
   if (f.kind === 'add') return SUM;
-  if (!C.isOne(f) && !C.factorsOf(f).every(hasX)) return { usual: [constantFactor], last: [] };
+  if (!C.factorsOf(f).every(hasX)) return { usual: [constantFactor], last: [] };
   return isRational(f) ? RATIONAL : GENERAL;
 }
 

@@ -10,6 +10,7 @@ export const U = C.sym('u');
 const LOGS_AND_INVERSES = new Set(['ln', 'log', 'asin', 'acos', 'atan', 'asec', 'asinh', 'acosh', 'atanh']);
 
 export const hasX = (a) => a.key.includes(X.key);
+export const backToX = (a) => C.substitute(a, U, X);
 export const isX = (a) => a.key === X.key;
 export const inverse = (a) => C.pow(a, C.MINUS_ONE);
 export const square = (a) => C.pow(a, C.TWO);
@@ -17,6 +18,7 @@ export const square = (a) => C.pow(a, C.TWO);
 export const powerOf = (a) => (C.isNum(C.exponentOf(a)) ? C.toNumber(C.exponentOf(a)) : NaN);
 export const isCounting = (n) => Number.isInteger(n) && n > 0;
 export const isRoot = (a) => a.kind === 'pow' && C.isNum(a.args[1]) && !C.isInteger(a.args[1]) && hasX(a);
+export const isSquareRoot = (a) => isRoot(a) && a.args[1].value.d === 2;
 export const isExponential = (a) => a.kind === 'pow' && !hasX(a.args[0]) && hasX(a.args[1]);
 export const isLogOrInverse = (a) => a.kind === 'fn' && LOGS_AND_INVERSES.has(a.name) && hasX(a);
 export const isPowerOfX = (a) => isX(C.baseOf(a)) && !hasX(C.exponentOf(a));

@@ -91,8 +91,8 @@ function polynomialSign(p, conditions, [low, high]) {
 
 /** x + √(x² + 1) has the sign of its root, which outweighs the rest. */
 function outweighingSign(sum, context) {
-  const isSquareRoot = (factor) => isRoot(factor) && powerOf(factor) === 0.5;
-  const root = sum.args.find((term) => C.factorsOf(term).some(isSquareRoot));
+  const isPlainRoot = (factor) => powerOf(factor) === 0.5 && hasX(factor);
+  const root = sum.args.find((term) => C.factorsOf(term).some(isPlainRoot));
   const rest = root && C.sub(sum, root);
   if (!root || !isPolynomial(rest)) return undefined;
   const excess = expand(C.sub(square(root), square(rest)));

@@ -1,23 +1,22 @@
 // u = g(x): divide by g′ and see whether x is gone.
 import { ifDefined } from '../../number/budget.js';
-import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { differentiate } from '../../algebra/differentiate.js';
-import { expand } from '../../algebra/expand.js';
 import { together } from '../../algebra/fractions.js';
 import * as W from '../../expr/written.js';
 import { substituted } from './changeOfVariable.js';
-import { coreOf, inPowersOf, strideOf, withCore, withPolynomial } from './inTermsOf.js';
-import { lowestTerms } from './lowestTerms.js';
+import { coreOf, withCore, withPolynomial } from './inTermsOf.js';
 import {
   U,
   X,
+  backToX,
   firstFound,
   hasX,
   inverse,
   isAlgebraic,
   isExponential,
   isLinear,
+  isPolynomial,
   isPowerOfX,
   isRoot,
   isSumPower,
@@ -33,13 +32,17 @@ import { hasTrig, inSinesAndCosines } from './trigForms.js';
 const MAX_TRIES = 2;
 const LOWEST_POWER_WORTH_KEEPING = 3;
 
-export const backToX = (a) => C.substitute(a, U, X);
+const hasFactor = (f, part) => C.factorsOf(f).some((factor) => C.equals(factor, part));
 
-/** u = …, du = … dx, and that again without its constant factor. */
-export function definitionOf(outer, next, inner, slope = differentiate(inner, X)) {
+/** An equation between the two letters. The side in u comes first where it may have the smaller domain. */
+const linked = (inner, inX, inU) => (isPolynomial(inner) ? W.eq(inX, inU) : W.eq(inU, inX));
+
+/** u = …, du = … dx, and that again with `moved`, a factor of the slope, on the side of du. */
+export function definitionOf(outer, next, inner, slope = differentiate(inner, X), moved = splitConstant(slope)[0]) {
   const facts = [W.eq(next.symbol, outer.show(inner)), W.eq(next.differential(C.ONE), outer.differential(slope))];
-  const [constant, rest] = splitConstant(slope);
-  return C.isOne(constant) ? facts : [...facts, W.eq(next.differential(inverse(constant)), outer.differential(rest))];
+  if (C.isOne(moved)) return facts;
+  const inU = next.differential(inverse(C.substitute(moved, inner, X)));
+  return [...facts, linked(inner, outer.differential(C.div(slope, moved)), inU)];
 }
 
 /** The plan for u = inner, given the new integrand in U. `solved` is [a function of x, what it is in U], if needed. */
@@ -47,14 +50,18 @@ export function substitute(goal, inner, integrand, { rule, method = 'substitutio
   return substituted(goal, {
     inner,
     integrand: backToX(integrand),
-
     back,
     method: isLinear(inner) && !solved ? undefined : method,
     introduce(outer, next) {
-      const facts = definitionOf(outer, next, inner, slope);
-      if (solved) facts.push(W.eq(next.show(backToX(solved[1])), outer.show(solved[0])));
+      const needsDx = isExponential(inner) && isLinear(inner.args[1]) && !hasFactor(goal.f, inner);
+      const facts = definitionOf(outer, next, inner, slope, needsDx ? differentiate(inner, X) : undefined);
+      if (solved) facts.push(linked(inner, outer.show(solved[0]), next.show(backToX(solved[1]))));
       const plain = isLinear(inner) ? 'integral.substitution.linear' : 'integral.substitution.inner';
-      outer.note(rule ?? plain, { u: next.symbol, inner }, W.lines(...facts));
+      outer.note(
+        needsDx ? 'integral.substitution.power' : (rule ?? plain),
+        { u: next.symbol, inner },
+        W.lines(...facts),
+      );
     },
   });
 }
@@ -109,7 +116,7 @@ function trialsOf(goal) {
 /** The trial once g = shift + scale·core has been solved for its core. */
 function solvedForCore({ g, slope, quotient }) {
   const { shift, scale, core } = coreOf(g) ?? {};
-  const value = core && C.div(C.sub(U, shift), scale);
+  const value = core && (C.looksNegative(scale) ? C.div(C.sub(shift, U), C.neg(scale)) : C.div(C.sub(U, shift), scale));
   const integrand = core ? ifDefined(() => withCore(quotient, core, value)) : withPolynomial(quotient, g, U);
   return integrand && { g, slope, integrand, solved: core && [core, value] };
 }
@@ -177,36 +184,8 @@ export function anyInner(goal) {
 
 /** x²/(πx + 1) and x ln²(x + 1): u for the one linear function that stands inside something. */
 export function shiftedVariable(goal) {
-  const [trial, ...others] = trialsOf(goal).filter(({ g }) => isLinear(g) && !C.factorsOf(goal.f).includes(g));
+  const [trial, ...others] = trialsOf(goal).filter(({ g }) => isLinear(g) && !hasFactor(goal.f, g));
   if (others.length) return undefined;
   const solved = trial && solvedForCore(trial);
   return solved && easiestFirst(goal, [solved]);
-}
-
-function inSteps(goal, base, isWanted) {
-  const quotient = C.div(C.mul(goal.f, base), differentiate(base, X));
-  const stride = strideOf(quotient, base);
-  if (!stride || Q.isZero(stride) || !isWanted(stride)) return undefined;
-  const inner = C.pow(base, C.num(stride));
-  const inU = inPowersOf(quotient, base, stride, U);
-  if (!inU) return undefined;
-  const integrand = lowestTerms(backToX(C.div(inU, C.mul(C.num(stride), U))));
-  return substitute(goal, inner, integrand, { rule: 'integral.substitution.power' });
-}
-
-/** u = xᵏ, where f·x is a function of xᵏ alone. */
-export const powerOfX = (goal) => inSteps(goal, X, (stride) => Q.toNumber(stride) > 1);
-
-/** u = eᵏˣ, where x occurs only in powers of it. */
-export function exponentialInner(goal) {
-  const [first] = partsWhere(goal.f, (part) => isExponential(part) && isLinear(part.args[1]));
-  return first && inSteps(goal, C.pow(first.args[0], X), () => true);
-}
-
-/** u = ln x, so that x = eᵘ. */
-export function logarithmInner(goal) {
-  const inner = C.fn('ln', X);
-  if (!C.contains(goal.f, inner)) return undefined;
-  const integrand = expand(C.substitute(C.mul(C.substitute(goal.f, inner, U), X), X, C.exp(U)));
-  return substitute(goal, inner, integrand, { rule: 'integral.substitution.solved', solved: [X, C.exp(U)] });
 }

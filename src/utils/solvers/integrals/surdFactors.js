@@ -6,9 +6,9 @@ import * as P from '../../algebra/polynomial.js';
 import * as W from '../../expr/written.js';
 import { splitInto } from './linearity.js';
 import { fractionOf } from './partialFractions.js';
-import { U, X, polynomialOf, square } from './shapes.js';
+import { U, X, coefficients, polynomialOf, square } from './shapes.js';
 import { substitute } from './substitution.js';
-import { generalPolynomial, nameUnknowns } from './unknowns.js';
+import { asNodes, compareCoefficients, generalPolynomial, nameUnknowns } from './unknowns.js';
 
 const termCount = (p) => p.filter((coefficient) => !Q.isZero(coefficient)).length;
 const isEven = (p) => p.every((coefficient, i) => i % 2 === 0 || Q.isZero(coefficient));
@@ -41,7 +41,7 @@ function piecesWithSameEnd([d, c, b, a], [n0, n1 = C.ZERO, n2 = C.ZERO, n3 = C.Z
 function twoQuadratics(goal, { numerator, denominator }) {
   const lead = Q.inverse(P.leading(denominator));
   const [top, bottom] = [numerator, denominator].map((p) => P.scale(p, lead));
-  const sides = [bottom.map(C.num), top.map(C.num)];
+  const sides = [bottom, top].map(asNodes);
   const pieces = (isEven(bottom) && isEven(top) && piecesInSquare(...sides)) || piecesWithSameEnd(...sides);
   if (!pieces) return undefined;
   const terms = pieces.map(({ below, top: [first, second] }) => {
@@ -52,17 +52,23 @@ function twoQuadratics(goal, { numerator, denominator }) {
   return splitInto(goal, terms, 'partialFractions', (sheet) => {
     const product = W.mul(...pieces.map(({ below }) => sheet.show(below)));
     sheet.note('integral.fraction.factor', {}, W.eq(sheet.show(polynomialOf(bottom)), product));
-    const { letters, options, valueOf } = nameUnknowns(
+    const unknowns = nameUnknowns(
       sheet,
       pieces.flatMap((piece) => piece.top),
     );
+    const { letters, options } = unknowns;
     const width = pieces[0].top.length;
-    const form = pieces.map(({ below }, i) =>
-      W.div(generalPolynomial(sheet, letters.slice(i * width, (i + 1) * width)), sheet.show(below)),
-    );
+    const tops = pieces.map((_, i) => generalPolynomial(sheet, letters.slice(i * width, (i + 1) * width)));
+    const form = pieces.map(({ below }, i) => W.div(tops[i], sheet.show(below)));
     const rule = width === 1 ? 'integral.fraction.form' : 'integral.fraction.fullForm';
     sheet.note(rule, {}, W.eq(sheet.show(goal.f), W.add(...form)), options);
-    sheet.note('integral.unknowns.match', {}, W.list(...letters.map((_, i) => valueOf(i))), options);
+    const others = pieces.map(({ below }) => below).reverse();
+    const cleared = W.add(...others.map((other, i) => W.mul(tops[i], sheet.show(other))));
+    sheet.note('integral.fraction.clear', { product }, W.eq(sheet.show(polynomialOf(top)), cleared), options);
+    const columns = others
+      .map((other) => coefficients(other, 2))
+      .flatMap((p) => (width === 1 ? [p] : [[C.ZERO, ...p], p]));
+    compareCoefficients(sheet, unknowns, columns, asNodes(top));
     sheet.rewrite('integral.fraction.putIn', {}, W.add(...terms.map(sheet.show)));
   });
 }

@@ -2,7 +2,7 @@
 import * as C from '../../algebra/canonical.js';
 import * as W from '../../expr/written.js';
 import { byRule } from './plans.js';
-import { X, coefficients, inverse, isExponential, isPowerOfX, powerOf, square } from './shapes.js';
+import { X, coefficients, hasX, inverse, isExponential, isPowerOfX, powerOf, square } from './shapes.js';
 
 const call = (name) => C.fn(name, X);
 const logOfSize = (a) => C.fn('ln', C.abs(a));
@@ -81,10 +81,14 @@ function exponentialRule(f) {
     : byRule(f, C.div(f, C.fn('ln', base)), 'integral.table.exponential', () => ({ base }));
 }
 
-/** Takes an integrand without a constant factor. */
+/** Takes a constant, or an integrand without a constant factor. */
 export function table({ f, range }) {
-  if (C.isOne(f)) return byRule(f, X, 'integral.table.constant');
-  const reversed = range?.[0] >= 0 && C.equals(f, inverse(X)) ? call('ln') : REVERSED.get(f.key);
+  if (!hasX(f)) return byRule(f, C.mul(f, X), 'integral.table.constant');
+  const reversed = REVERSED.get(f.key);
+  if (range?.[0] >= 0 && C.equals(f, inverse(X))) {
+    const params = (sheet) => ({ x: X, fact: W.eq(sheet.integral(f), sheet.show(reversed)) });
+    return byRule(f, call('ln'), 'integral.table.positiveLog', params);
+  }
   if (reversed) return byRule(f, reversed, 'integral.table.reversed', () => ({ f, value: reversed }));
   if (QUOTED.has(f.key)) return byRule(f, QUOTED.get(f.key), 'integral.table.quoted');
   return isPowerOfX(f) ? powerRule(f) : (squareForm(f) ?? exponentialRule(f));

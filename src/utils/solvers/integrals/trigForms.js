@@ -1,7 +1,7 @@
 // The circular and the hyperbolic functions, as two families in which cos² + sign·sin² = 1.
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
-import { hasPart, partsWhere, replaceParts } from './shapes.js';
+import { hasPart, isX, partsWhere, replaceParts } from './shapes.js';
 
 // Each function as its powers of the sine and the cosine.
 const POWERS = { sin: [1, 0], cos: [0, 1], tan: [1, -1], cot: [-1, 1], sec: [0, -1], csc: [-1, 0] };
@@ -68,4 +68,11 @@ export function compactTrig(a) {
   const { family, angle, m, n } = monomial;
   const compact = compactMonomial(functionsOf(family, angle), Q.toNumber(m), Q.toNumber(n));
   return C.mul(compact, ...factors.filter((factor) => !isWholeTrigPower(factor)));
+}
+
+/** The family, where every trigonometric call belongs to it and is of plain x. */
+export function soleFamily(f) {
+  const calls = trigCallsIn(f);
+  const family = calls.length ? familyOf(calls[0]) : undefined;
+  return calls.every((call) => isX(call.args[0]) && familyOf(call) === family) ? family : undefined;
 }

@@ -38,8 +38,7 @@ import {
   roleOf,
   trigCallsIn,
 } from './trigForms.js';
-import { identity } from './trigPowers.js';
-import { termsInOrder } from './worksheet.js';
+import { identity, termsInOrder } from './worksheet.js';
 
 const MAX_MULTIPLE = 12;
 const MAX_WAVES = 10;

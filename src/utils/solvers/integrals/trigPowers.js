@@ -9,12 +9,11 @@ import { rewritten, rewrittenBy } from './plans.js';
 import { U, X, isCounting, isLinear, splitConstant, square } from './shapes.js';
 import { substitute } from './substitution.js';
 import { asMonomial, compactMonomial, compactTrig, functionsOf } from './trigForms.js';
+import { identity } from './worksheet.js';
 
 const MAX_POWER = 40;
 const power = (a, n) => C.pow(a, C.num(n));
 const isEvenCount = (n) => n >= 0 && n % 2 === 0;
-
-export const identity = (sheet, left, right) => W.eq(sheet.show(left), sheet.show(right));
 
 /**
  * The ways to make one function u. Each keeps the factor `saved` for du, and leaves u^exponent and `count`

@@ -3,7 +3,7 @@ import * as C from '../../algebra/canonical.js';
 import { differentiate } from '../../algebra/differentiate.js';
 import { expand } from '../../algebra/expand.js';
 import * as W from '../../expr/written.js';
-import { substituted } from './changeOfVariable.js';
+import { slot, substituted } from './changeOfVariable.js';
 import { lowestTerms } from './lowestTerms.js';
 import {
   X,
@@ -13,6 +13,7 @@ import {
   isPolynomial,
   isPowerOfX,
   isRoot,
+  isSquareRoot,
   isX,
   partsWhere,
   powerOf,
@@ -20,9 +21,9 @@ import {
   square,
 } from './shapes.js';
 import { ALL_REALS } from './signs.js';
-import { CIRCULAR, compactTrig, fromSineAndCosine, functionsOf, roleOf } from './trigForms.js';
+import { CIRCULAR, compactTrig, fromSineAndCosine, functionsOf, roleOf, trigCallsIn } from './trigForms.js';
 import { inAngle } from './trigIdentities.js';
-import { termsInOrder } from './worksheet.js';
+import { identity, termsInOrder } from './worksheet.js';
 
 const ANGLE = functionsOf(CIRCULAR, X);
 const RIGHT_HALF = [-Math.PI / 2, Math.PI / 2];
@@ -66,11 +67,13 @@ function substituteAngle(goal, quadratic, put) {
   // For negative x, θ lies in the third quadrant, where tan θ is positive too. The answer differs by a constant.
   const halfTurn = C.mul(C.HALF, C.PI, C.sub(C.ONE, C.div(X, C.abs(X))));
 
-  const inAngles = replaceParts(goal.f, (part) => {
-    if (put !== 'sec' && C.equals(part, angle)) return X;
-    if (isX(part)) return x;
-    return C.equals(C.baseOf(part), quadratic) ? C.pow(rootInAngle, C.mul(C.TWO, C.exponentOf(part))) : undefined;
-  });
+  const withValues = (forX, forRoot) =>
+    replaceParts(goal.f, (part) => {
+      if (put !== 'sec' && C.equals(part, angle)) return X;
+      if (isX(part)) return forX;
+      return C.equals(C.baseOf(part), quadratic) ? C.pow(forRoot, C.mul(C.TWO, C.exponentOf(part))) : undefined;
+    });
+  const inAngles = withValues(x, rootInAngle);
   if (hasPart(inAngles, (part) => isRoot(part) || isLogOrInverse(part))) return undefined;
   const slope = differentiate(x, X);
   const inX = (term) =>
@@ -82,6 +85,7 @@ function substituteAngle(goal, quadratic, put) {
     range,
     method: 'trigSubstitution',
     letters: ['θ', 'φ', 'α'],
+    raw: () => ({ template: withValues(slot(0), slot(1)), values: [x, rootInAngle], slope }),
     back: (term) => singleAngles(term).map(inX),
     introduce(outer, next) {
       const put = W.eq(outer.symbol, next.show(x));
@@ -102,9 +106,10 @@ function substituteAngle(goal, quadratic, put) {
     },
     writeBack(outer, next, terms, restore) {
       const single = terms.flatMap(singleAngles);
-      if (terms.some((term) => inWholeAngle(term) !== term))
-        next.finish('integral.trigSubstitution.singleAngle', { theta: next.symbol }, single);
-      const calls = partsWhere(C.add(...single), roleOf);
+      const others = trigCallsIn(C.add(...terms)).filter((call) => inWholeAngle(call) !== call);
+      const identities = others.map((call) => identity(next, call, inWholeAngle(call)));
+      if (others.length) next.finish('integral.trig.oneAngle', { identity: W.list(...identities) }, single);
+      const calls = trigCallsIn(C.add(...single));
       if (calls.length) {
         const ratios = calls.map((call) => W.eq(next.show(call), outer.show(inX(call))));
         const params = { theta: next.symbol, opposite, adjacent, hypotenuse };
@@ -126,8 +131,6 @@ function byQuadratic(goal, quadratic) {
     return substituteAngle(goal, quadratic, C.contains(goal.f, C.fn('acos', X)) ? 'cos' : 'sin');
   return cSign && bSign > 0 ? substituteAngle(goal, quadratic, cSign > 0 ? 'tan' : 'sec') : undefined;
 }
-
-const isSquareRoot = (a) => isRoot(a) && a.args[1].value.d === 2;
 
 /** A power of x, or a polynomial, times a power of √(c + bx²), or over a power of c + bx². */
 export function trigSubstitution(goal) {

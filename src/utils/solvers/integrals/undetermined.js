@@ -14,6 +14,7 @@ import { reduced, solveParts } from './plans.js';
 import { X, isExponential, isPolynomial, isRational, isRoot, polynomialOf, separate } from './shapes.js';
 import {
   MAX_UNKNOWNS,
+  asNodes,
   compareCoefficients,
   generalPolynomial,
   nameUnknowns,
@@ -89,7 +90,7 @@ function byForm(goal, kernel, closed) {
     });
     const identity = W.eq(sheet.show(polynomialOf(target)), W.add(...terms));
     sheet.note('integral.unknowns.differentiate', {}, identity, unknowns.options);
-    compareCoefficients(sheet, unknowns, columns, target);
+    compareCoefficients(sheet, unknowns, columns.map(asNodes), asNodes(target));
     sheet.move('integral.fraction.putIn', {}, line);
   }
   const known = timesPolynomial(values.slice(0, count), outside);

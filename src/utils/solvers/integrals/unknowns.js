@@ -41,6 +41,8 @@ export function nameUnknowns(sheet, values) {
   return { letters, options: { variable: sheet.letter, where }, valueOf: (i) => W.eq(letters[i], where[names[i]]) };
 }
 
+export const asNodes = (p) => p.map(C.num);
+
 /** Ax² + Bx + C */
 export function generalPolynomial(sheet, letters) {
   const term = (letter, power) => (power ? W.mul(letter, sheet.show(C.pow(X, C.num(power)))) : letter);
@@ -53,18 +55,20 @@ export function timesPolynomial(values, factor) {
   return p.length ? [C.mul(C.num(P.content(p)), polynomialOf(P.primitive(p)), factor)] : [];
 }
 
-/** Compares coefficients to find the unknowns that are not `known` (a list of places) yet. */
+/** Compares canonical coefficients to find the unknowns that are not `known` (a list of places) yet. */
 export function compareCoefficients(sheet, { letters, options, valueOf }, columns, target, known = []) {
   const places = columns.map((_, j) => j);
   const equations = Array.from({ length: rowCount(columns, target) }, (_, i) => i)
     .reverse()
-    .map((power) => ({ power, used: places.filter((j) => !Q.isZero(at(columns[j], power))) }))
+    .map((power) => ({ power, used: places.filter((j) => !C.isZero(columns[j][power] ?? C.ZERO)) }))
     .filter(({ used }) => used.some((j) => !known.includes(j)))
     .map(({ power, used }) => {
-      const terms = used.map((j) => scaled(C.num(at(columns[j], power)), letters[j]));
-      return { used, written: W.eq(W.add(...terms), W.num(at(target, power))) };
+      const terms = used.map((j) => scaled(columns[j][power], letters[j]));
+      return { used, written: W.eq(W.add(...terms), sheet.show(target[power] ?? C.ZERO)) };
     });
   sheet.note('integral.unknowns.compare', {}, W.lines(...equations.map(({ written }) => written)), options);
+
+  if (equations.every(({ written }) => letters.includes(written.args[0]))) return;
 
   const side = sheet.aside();
   const found = [...known];

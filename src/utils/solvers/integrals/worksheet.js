@@ -1,7 +1,7 @@
 // Writes a plan into a derivation. The line is always `done + factor · (the piece being worked on)`.
 import * as C from '../../algebra/canonical.js';
 import { orderTerms, toWritten } from '../../algebra/toWritten.js';
-import { mapArgs, mentions, plugIn } from '../../expr/traverse.js';
+import { collect, mapArgs, mentions, plugIn } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 
 const SURD = /p\(\d+,1\/2\)/;
@@ -20,6 +20,17 @@ function withSurdsBelow(written) {
   const left = wholeValue(whole) / wholeValue(surd.args[0]);
   return W.div(above.length ? W.mul(...above) : W.num(1), W.mul(...(left > 1 ? [W.num(left)] : []), surd, ...below));
 }
+
+const ARRANGEMENT = new Set(['add', 'mul', 'neg', 'group']);
+
+const ingredients = (tree) =>
+  collect(tree, (node) => !ARRANGEMENT.has(node.type))
+    .map((node) => node.name ?? node.value?.n ?? node.type)
+    .sort()
+    .join();
+
+/** Whether two written trees differ only in order and brackets, which is not worth a step. */
+export const looksAlike = (a, b) => ingredients(a) === ingredients(b);
 
 export const termsInOrder = (a) => (a.kind === 'add' ? orderTerms(a) : [a]);
 
@@ -90,6 +101,8 @@ export function worksheet(derivation, { letter, taken = [letter], where = {}, do
   };
   return sheet;
 }
+
+export const identity = (sheet, left, right) => W.eq(sheet.show(left), sheet.show(right));
 
 /** The side calculation that `write` puts on a fresh worksheet, as sub-steps. */
 export function sideSteps(sheet, write) {

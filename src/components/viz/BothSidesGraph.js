@@ -30,18 +30,34 @@ const Key = memo(function Key({ names }) {
   );
 });
 
+const StageSlider = memo(function StageSlider({ stages, index, onChange }) {
+  const { text } = useWording();
+  const { number } = stages[index];
+  return (
+    <Slider
+      testID="slider-step"
+      label={text(msg('solution.steps'))}
+      valueText={text(number ? msg('equations.graph.afterStep', { number }) : msg('solution.problem'))}
+      value={index}
+      min={0}
+      max={stages.length - 1}
+      onChange={onChange}
+    />
+  );
+});
+
 /** Both sides of a typed equation. A slider goes through the revealed steps: the curves change and the solutions stay. */
 export function BothSidesGraph({ viz, steps, revealed, answerShown }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { text, spoken } = useWording();
+  const { spoken } = useWording();
   const range = useMemo(() => rangeOf(viz), [viz]);
   const stages = useMemo(() => stagesOf(viz, steps.slice(0, revealed)), [viz, steps, revealed]);
   const [stageIndex, setStageIndex] = useState(0);
   const [position, setPosition] = useState(range.start);
 
   const model = useMemo(() => bothSidesModel(viz, stages[stageIndex], range), [viz, stages, stageIndex, range]);
-  const { number, sides } = model;
+  const { sides } = model;
   const points = answerShown ? model.points : NONE;
   const bans = revealed > 0 ? model.bans : NONE;
   const labels = useMemo(
@@ -89,17 +105,7 @@ export function BothSidesGraph({ viz, steps, revealed, answerShown }) {
         ))}
       </Plot>
       <Key names={model.names} />
-      {stages.length > 1 && (
-        <Slider
-          testID="slider-step"
-          label={t('solution.steps')}
-          valueText={text(number ? msg('equations.graph.afterStep', { number }) : msg('solution.problem'))}
-          value={stageIndex}
-          min={0}
-          max={stages.length - 1}
-          onChange={setStageIndex}
-        />
-      )}
+      {stages.length > 1 && <StageSlider stages={stages} index={stageIndex} onChange={setStageIndex} />}
     </VizFrame>
   );
 }

@@ -16,7 +16,7 @@ import {
   viewFor,
 } from '../../utils/plot/equationModel.js';
 import { MathView } from '../math/index.js';
-import { Curve, Grid, Line, Marker, Plot, Slider, VizFrame, useSettled } from '../plot/index.js';
+import { Curve, Grid, Line, Marker, Plot, Slider, VizFrame, useLatest, useSettled } from '../plot/index.js';
 import { Button, Column, Row, mathSize, useTheme, useWording } from '../ui/index.js';
 
 const NAMES = ['a', 'b', 'c'];
@@ -53,6 +53,16 @@ function Landmarks({ model: { roots, vertex, intercept } }) {
   );
 }
 
+const Actions = memo(function Actions({ disabled, onSolve, onReset }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Button testID="solve-this" label={t('plot.solveThis')} disabled={disabled} onPress={onSolve} />
+      <Button testID="reset-sliders" look="quiet" label={t('plot.reset')} disabled={disabled} onPress={onReset} />
+    </Row>
+  );
+});
+
 /** The line or parabola of an equation given by its coefficients, each of which has a slider. */
 export function EquationGraph({ viz, steps, revealed, answerShown, onSolve }) {
   const { t } = useTranslation();
@@ -86,10 +96,12 @@ export function EquationGraph({ viz, steps, revealed, answerShown, onSolve }) {
     answerShown || steps.slice(0, revealed).some(({ rule }) => rule === 'equations.formula.discriminant');
 
   // Only what was moved is replaced, so that a √2 left alone stays exact.
-  const solveThisOne = () =>
+  const solveThisOne = useLatest(() =>
     onSolve(
       Object.fromEntries(changes.map(([name, value]) => [name, toPlain(W.exactDecimal(Q.fromNumber(value)), format)])),
-    );
+    ),
+  );
+  const reset = useLatest(() => setSettings(settingsOf(viz.coefficients)));
 
   return (
     <VizFrame testID="viz-graph" title={t('ui.module.graph')} summary={summary}>
@@ -113,16 +125,7 @@ export function EquationGraph({ viz, steps, revealed, answerShown, onSolve }) {
         ))}
       </Column>
       {showsDiscriminant && model.vertex && <MathView tree={discriminantLine(model)} size={mathSize.small} />}
-      <Row>
-        <Button testID="solve-this" label={t('equations.graph.solveThis')} disabled={!moved} onPress={solveThisOne} />
-        <Button
-          testID="reset-sliders"
-          look="quiet"
-          label={t('equations.graph.reset')}
-          disabled={!moved}
-          onPress={() => setSettings(settingsOf(viz.coefficients))}
-        />
-      </Row>
+      <Actions disabled={!moved} onSolve={solveThisOne} onReset={reset} />
     </VizFrame>
   );
 }

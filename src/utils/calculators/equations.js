@@ -5,8 +5,6 @@ import { METHODS } from '../solvers/equations/methods.js';
 import { methodSuits, solveTyped } from '../solvers/equations/typed.js';
 import { choiceField, equationField, numberField } from './fields.js';
 
-const X = W.sym('x');
-
 const coefficientField = (name, term) =>
   numberField(name, { labelKey: 'equations.field.coefficient', labelParams: { term }, symbol: W.sym(name) });
 const constantField = (name) => numberField(name, { labelKey: 'equations.field.constant', symbol: W.sym(name) });
@@ -43,7 +41,7 @@ export const equationsCalculators = [
   {
     key: 'equations/linear',
     titleKey: 'equations.title.linear',
-    fields: [coefficientField('a', X), constantField('b')],
+    fields: [coefficientField('a', 'x'), constantField('b')],
     problem: ({ a, b }) => equationOf([b, a]),
     solve: ({ a, b }) => solveByCoefficients([b, a]),
     examples: [
@@ -56,8 +54,8 @@ export const equationsCalculators = [
     key: 'equations/quadratic',
     titleKey: 'equations.title.quadratic',
     fields: [
-      coefficientField('a', W.pow(X, W.num(2))),
-      coefficientField('b', X),
+      coefficientField('a', 'x²'),
+      coefficientField('b', 'x'),
       constantField('c'),
       // Until all three are in, every method is on offer, so that the picker does not come and go.
       methodField((method, { a, b, c }) => !(a && b && c) || methodApplies(method, [c, b, a])),

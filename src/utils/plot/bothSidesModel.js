@@ -43,7 +43,7 @@ export function rangeOf({ roots, complexRoots, excluded }) {
 /** The letter for the height of a graph. */
 const heightBeside = (variable) => W.sym(variable === 'y' ? 'z' : 'y');
 
-export function bothSidesModel({ variable, roots, excluded }, { number, sides }, { xMin, xMax }) {
+export function bothSidesModel({ variable, roots, excluded }, { sides }, { xMin, xMax }) {
   const functions = sides.map((side) => compile(side, variable));
   const view = frameFunctions(sides, variable, { xs: roots, xMin, xMax });
   const heightAt = (x) => {
@@ -63,7 +63,7 @@ export function bothSidesModel({ variable, roots, excluded }, { number, sides },
     content: W.relation(W.sym(variable), '≠', shortNumber(x)),
   }));
   const names = sides.map((side) => W.eq(heightBeside(variable), side));
-  return { variable, number, sides, names, functions, view, points, bans };
+  return { variable, sides, names, functions, view, points, bans };
 }
 
 /** The notch nearest to a solution gives the solution itself. */

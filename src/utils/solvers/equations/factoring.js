@@ -100,7 +100,7 @@ export const factoring = {
     const [p, q] = (/^[pq]$/.test(x.name) ? ['m', 'n'] : ['p', 'q']).map(W.sym);
     return {
       text: msg('equations.method.factoring'),
-      formula: W.relation(isZero(W.mul(p, q)), '→', W.list(isZero(p), isZero(q))),
+      formula: W.eq(W.add(squared(x), W.mul(W.add(p, q), x), W.mul(p, q)), W.mul(W.add(x, p), W.add(x, q))),
     };
   },
   solve(work, write, sides) {

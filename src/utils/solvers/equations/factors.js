@@ -14,7 +14,7 @@ const factorOf = (coefficients, tree, power) => ({
   power,
 });
 
-export const powerIn = (factors, key) => factors.find((factor) => factor.key === key)?.power ?? 0;
+const powerIn = (factors, key) => factors.find((factor) => factor.key === key)?.power ?? 0;
 
 /** The factors of both lists, each to the power that `combine` makes of its two powers. */
 export function mergeFactors(first, second, combine) {

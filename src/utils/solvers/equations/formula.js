@@ -59,7 +59,7 @@ function solve(work, write, sides) {
   const filledIn = formulaWith({ a: write.number(a), b: write.number(b) }, radicand, W.times);
   const { steps } = work
     .aside()
-    .step('equations.spellOut', {}, W.eq(x, filledIn), { changed: [] })
+    .step('equations.formula.substitute', letters, W.eq(x, filledIn), { changed: [] })
     .step('equations.workOut', {}, after);
   const rule = ['equations.formula.negative', 'equations.formula.zero', 'equations.formula.positive'][sign + 1];
   const test = W.relation(letters.D, '<=>'[sign + 1], ZERO);

@@ -74,7 +74,7 @@ export function toSingleFractions(work, write) {
     const target = innermost(work.line, (node) => isInner(node) && dividesBy(node, x));
     if (!target) break;
     if (target.type === 'add') addFractions(work, write, target);
-    else work.replace('equations.brackets.power', { power: target }, target, raised(write, target));
+    else work.replace('equations.fractions.power', { power: target }, target, raised(write, target));
   }
 
   const needsWork = (term) => hasFractionBelow(term) || (dividesBy(term, x) && !isOneFraction(term));

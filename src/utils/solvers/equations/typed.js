@@ -53,6 +53,12 @@ function toPolynomials(work, write, division) {
   return { left: division.rest, right: [] };
 }
 
+function explainClearing() {
+  const [top, bottom, other] = [...'PQR'].map(W.sym);
+  const cleared = W.list(W.eq(top, W.mul(other, bottom)), W.relation(bottom, '≠', ZERO));
+  return { text: msg('equations.method.rational'), formula: W.relation(W.eq(W.div(top, bottom), other), '→', cleared) };
+}
+
 function solve(equation, methodName) {
   const { refusal, write, work: reduced, exclusions, division, coefficients, shortcuts } = reductionOf(equation);
   if (refusal) return unsolved(refusal);
@@ -65,11 +71,10 @@ function solve(equation, methodName) {
   const answer = exclusions && !found.outcome ? checkRoots(work, x, equation.tree, candidates, exclusions) : candidates;
   if (reduced.steps.length + work.steps.length === 0) noteAlreadySolved(work, equation.tree);
 
-  const { text, formula } = method.explain(x);
   const solution = conclude(equation.tree, x, { ...answer, conditions: exclusions?.conditions });
   return {
     ...solution,
-    method: { text: exclusions ? msg('equations.method.rational', { next: text }) : text, formula },
+    method: exclusions ? explainClearing() : method.explain(x),
     steps: [...reduced.steps, ...work.steps],
     viz: {
       kind: 'bothSides',

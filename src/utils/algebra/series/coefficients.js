@@ -9,6 +9,8 @@ import { settleConstant } from '../settleConstant.js';
 export const UNDECIDED = new Error('The series cannot tell');
 
 const CANCELLATION = 1e-11;
+// Beyond this, the rounding of an angle shows in its sine.
+const LARGEST_ANGLE = 1e6;
 
 function inRange(value) {
   if (Number.isNaN(value)) throw UNDEFINED;
@@ -28,6 +30,7 @@ export const DOUBLES = {
   mul: (a, b) => a && b && inRange(a * b),
   pow: (a, b) => inRange(realPower(a, b)),
   call(name, a) {
+    if ((name === 'sin' || name === 'cos') && Math.abs(a) > LARGEST_ANGLE) throw UNDECIDED;
     const value = FUNCTIONS[name].value(a);
     // sin π and ln 1 must come out as 0, but sin 10⁻²⁰ must not.
     return Math.abs(value) < CANCELLATION * Math.min(1, Math.abs(a)) ? 0 : value;

@@ -81,7 +81,8 @@ function takeOut(goal, mustDecide) {
   const { number, scale, rest, taken, loose } = ofProduct(factorsOf(tree));
   const cancelsInside = ({ base }) => base.type === 'add' && mentions(base, approach.variable);
   if (taken.length === 0 || loose.some(cancelsInside)) return undefined;
-  if (mustDecide && !hasValue(goal.lawsFor(toWritten(scale)))) return undefined;
+  const isExponential = C.factorsOf(scale).every((part) => C.isConstant(C.baseOf(part)));
+  if (mustDecide && !isExponential && !hasValue(goal.lawsFor(toWritten(scale)))) return undefined;
 
   const d = approach.derive(tree);
   if (negativeRoots.length)

@@ -1,4 +1,5 @@
 // Factor and cancel: polynomials that are zero at the point above and below the bar share a factor.
+import { withinBudget } from '../../number/budget.js';
 import * as C from '../../algebra/canonical.js';
 import { factorPolynomial } from '../../algebra/factorPolynomial.js';
 import * as P from '../../algebra/polynomial.js';
@@ -11,6 +12,7 @@ import { cancel, factorsOf, productOf, replaceFactors } from './product.js';
 
 // Beyond this the factors fill several lines, and L'Hôpital's rule reads better.
 const MAX_DEGREE = 6;
+const EXPANSION_BUDGET = 600;
 
 function factored(polynomial, x) {
   const { content, factors } = factorPolynomial(polynomial);
@@ -43,7 +45,9 @@ export function factorAndCancel(goal) {
   let factors = factorsOf(tree);
   const polynomials = new Map();
   for (const { base } of approach.isInfinite ? [] : factors) {
-    const polynomial = isZero(goal.tendencyOf(base)) && P.fromCanonical(toCanonical(base), approach.x);
+    const polynomial =
+      isZero(goal.tendencyOf(base)) &&
+      withinBudget(EXPANSION_BUDGET, () => P.fromCanonical(toCanonical(base), approach.x));
     if (polynomial && polynomial.length > 0 && P.degree(polynomial) <= MAX_DEGREE) polynomials.set(base, polynomial);
   }
   const vanishesOn = (side) => factors.some(({ base, power }) => power * side > 0 && polynomials.has(base));

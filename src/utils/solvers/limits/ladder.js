@@ -32,6 +32,7 @@ import { standardLimits, standardLimitsFirst } from './standard.js';
 import { opposite, tendency } from './tendency.js';
 
 const MAX_DEPTH = 16;
+const TECHNIQUE_BUDGET = 40000;
 // Past this many steps, the techniques further down are tried for a shorter way.
 const COMFORTABLE_LENGTH = 10;
 const SHORTER_WAY_BUDGET = 4000;
@@ -120,8 +121,7 @@ const lengthOf = ({ steps }) =>
 function climb(goal) {
   let best;
   for (const technique of LADDERS[goal.reach]) {
-    const attempt = () => ifDefined(() => technique(goal));
-    const solved = best ? withinBudget(SHORTER_WAY_BUDGET, attempt) : attempt();
+    const solved = withinBudget(best ? SHORTER_WAY_BUDGET : TECHNIQUE_BUDGET, () => ifDefined(() => technique(goal)));
     if (solved && (!best || lengthOf(solved) < lengthOf(best) - 1)) best = solved;
     if (best && (FIRST.includes(technique) || goal.uses > 0 || lengthOf(best) <= COMFORTABLE_LENGTH)) break;
   }

@@ -17,6 +17,7 @@ import { above, below, cancel, factorsOf, inverted, productOf, replaceFactors } 
 const MAX_USES = 4;
 const MAX_NODES = 55;
 const BUDGET = 15000;
+const EXPANSION_BUDGET = 600;
 // These turn algebraic when differentiated, so they belong on top.
 const SIMPLER_WHEN_DIFFERENTIATED = /^(ln|log|a(sin|cos|tan|cot|sec|csc)h?)$/;
 
@@ -72,7 +73,7 @@ function differentiateBoth(goal, d, top, bottom) {
   const { approach } = goal;
   const slopes = [top, bottom].map((part) => {
     const slope = differentiate(toCanonical(part), approach.x);
-    return shorter(slope, expand(slope));
+    return shorter(slope, withinBudget(EXPANSION_BUDGET, () => expand(slope)) ?? slope);
   });
   if (C.isZero(slopes[1])) return undefined;
   const [topSlope, bottomSlope] = slopes.map(toWritten);
@@ -109,6 +110,7 @@ function applyRule(goal) {
 }
 
 export function lHopital(goal) {
-  if (!isProductForm(goal.found) || goal.uses >= MAX_USES || wavesIn(goal).length > 0) return undefined;
-  return withinBudget(BUDGET, () => settleFactors(goal) ?? applyRule(goal));
+  if (!isProductForm(goal.found) || goal.uses >= MAX_USES) return undefined;
+  // With an endless wave the bottom's derivative may keep returning to 0, where the rule does not hold.
+  return withinBudget(BUDGET, () => settleFactors(goal) ?? (wavesIn(goal).length ? undefined : applyRule(goal)));
 }

@@ -1,5 +1,5 @@
 // Short series: each factor gives way to the first term of its expansion that does not cancel.
-import { ifDefined, withinBudget } from '../../number/budget.js';
+
 import * as C from '../../algebra/canonical.js';
 import { EXACT, UNDECIDED } from '../../algebra/series/coefficients.js';
 import { withExpansion } from '../../algebra/series/expansion.js';
@@ -12,8 +12,6 @@ import { ABOUT_LIMITS } from './approach.js';
 import { isProductForm } from './form.js';
 import { finite, infinite, outcomeTree } from './outcome.js';
 import { cancel, factorsOf, productOf, replaceFactors, termsOf } from './product.js';
-
-const BUDGET = 60000;
 
 function termWriter(approach, { direction }, M) {
   const gap = approach.isInfinite ? undefined : C.mul(C.num(direction), C.sub(approach.x, approach.point.exact));
@@ -43,7 +41,7 @@ function expandAt(base, approach, place) {
   });
 }
 
-function leadingTerms(goal) {
+export function shortSeries(goal) {
   const { tree, approach } = goal;
   const d = approach.derive(tree);
   const factors = factorsOf(tree);
@@ -66,8 +64,6 @@ function leadingTerms(goal) {
   return goal.carryOn(d, 'series');
 }
 
-export const shortSeries = (goal) => withinBudget(BUDGET, () => ifDefined(() => leadingTerms(goal)));
-
 /** A product of bare exponentials, powers and logarithms, where the fastest of them decides. */
 export function ratesOfGrowth(goal) {
   const { tree, approach, found } = goal;
@@ -76,13 +72,11 @@ export function ratesOfGrowth(goal) {
     factorsOf(tree)
       .map(({ base }) => expand(base))
       .every(({ terms, error }) => terms.length === 1 && !error);
-  const outcome = ifDefined(() =>
-    withExpansion(EXACT, approach.places[0], ({ expand, M }) => {
-      if (!bare(expand)) return undefined;
-      const [{ c, m }] = expand(tree).terms;
-      return M.trend(m) > 0 ? infinite(EXACT.sign(c)) : finite(M.trend(m) < 0 ? C.ZERO : c);
-    }),
-  );
+  const outcome = withExpansion(EXACT, approach.places[0], ({ expand, M }) => {
+    if (!bare(expand)) return undefined;
+    const [{ c, m }] = expand(tree).terms;
+    return M.trend(m) > 0 ? infinite(EXACT.sign(c)) : finite(M.trend(m) < 0 ? C.ZERO : c);
+  });
   if (!outcome) return undefined;
   const key = outcome.approx && Number.isFinite(outcome.approx) ? 'limit.collect' : 'limit.growth';
   return { outcome, steps: approach.derive(tree).step(key, {}, outcomeTree(outcome)).steps, method: 'series' };

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Canvas } from '../components/graph/Canvas.js';
 import { Evaluation } from '../components/graph/Evaluation.js';
 import { FunctionList } from '../components/graph/FunctionList.js';
@@ -23,6 +23,7 @@ import {
 import { solutionText } from '../utils/notation/solutionText.js';
 import { graphAsSolution } from '../utils/solvers/graph/summary.js';
 
+const PLOT_SHARE = 0.47;
 const LIKELY_SIZE = { width: 340, height: 280 };
 
 function useActions() {
@@ -48,6 +49,7 @@ function useActions() {
 export function GraphScreen() {
   const { t } = useTranslation();
   const wording = useWording();
+  const { height } = useWindowDimensions();
   const twoPanes = useTwoPanes();
   const actions = useActions();
   const [size, setSize] = useState(LIKELY_SIZE);
@@ -62,10 +64,10 @@ export function GraphScreen() {
           graph={graph}
           size={size}
           onResize={setSize}
-          style={twoPanes ? styles.besidePane : styles.abovePane}
+          style={twoPanes ? styles.besidePane : [styles.abovePane, { height: PLOT_SHARE * height }]}
           {...actions.canvas}
         />
-        <Pane flex={twoPanes ? 2 : 1}>
+        <Pane style={styles.pane}>
           <FunctionList rows={rows} limit={MAX_FUNCTIONS} {...actions.list} />
           {curves.length > 0 && (
             <>
@@ -87,6 +89,8 @@ export function GraphScreen() {
 const styles = StyleSheet.create({
   stacked: { flex: 1, gap: space.sm },
   sideBySide: { flex: 1, flexDirection: 'row-reverse' },
-  abovePane: { flex: 1.3, marginHorizontal: space.md },
+  // Only the keyboard squeezes the plot. Were it to give way to the maths keys too, buttons would move under a finger.
+  abovePane: { flexShrink: 1, marginHorizontal: space.md },
+  pane: { flex: 2, minHeight: 130 },
   besidePane: { flex: 3, marginTop: space.xs, marginBottom: space.md, marginEnd: space.md },
 });

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
 import {
   addFunction,
   graphReducer,
@@ -8,6 +7,7 @@ import {
   plotExpressions,
   removeFunction,
 } from '../../src/redux/graph.js';
+import { shareText } from '../../src/utils/platform/sharing.js';
 import { openApp, press, spokenIn, type } from './support.js';
 
 const drawn = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
@@ -17,13 +17,12 @@ describe('the Graph tab', () => {
   beforeEach(() => openApp('graph'));
 
   test('x² at 3 has value 9 and slope 6, and its tangent is drawn and shared', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     type('function-0', 'x^2');
     type('x', '3');
     expect(spokenIn(screen.getByTestId('result'))).toMatch(/equals 9.*equals 6.*y equals 6 x minus 9/);
     expect(drawn('tangent')).toHaveLength(1);
     await press(screen.getByTestId('share'));
-    expect(share.mock.calls[0][0].message).toMatch(/^Problem\nf\(x\) = x\^2\n\nSteps\n[^]*Result\n[^]*y = 6x - 9/);
+    expect(shareText.mock.calls[0][0]).toMatch(/^Problem\nf\(x\) = x\^2\n\nSteps\n[^]*Result\n[^]*y = 6x - 9/);
   });
 
   test("a screen reader's swipe moves the point", () => {

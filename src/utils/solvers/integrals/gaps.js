@@ -10,7 +10,7 @@ import { valueNear } from '../../numeric/valueNear.js';
 
 const POLES = { tan: 'cos', sec: 'cos', cot: 'sin', csc: 'sin', coth: 'sinh', csch: 'sinh' };
 const REACH = 13;
-const BUDGET = 8000;
+const BUDGET = 40000;
 const NEARBY = 1e-5;
 
 /** The parts whose zeros leave `a` without a value. */
@@ -34,6 +34,7 @@ export function gapWarnings(integrand, { antiderivative, canonical }, variable) 
   if (!gaps.length) return [];
   const jumps = gaps.filter(jumpsAt);
   const nearest = (jumps.length ? jumps : gaps).reduce((a, b) => (Math.abs(b) < Math.abs(a) + NEARBY ? b : a));
-  const point = W.eq(W.sym(variable), W.rounded(Math.abs(nearest) < NEARBY ? 0 : nearest));
+  const isWhole = Math.abs(nearest - Math.round(nearest)) < NEARBY ** 2;
+  const point = W.eq(W.sym(variable), isWhole ? W.num(Math.round(nearest)) : W.rounded(nearest));
   return [msg(jumps.length ? 'integral.jumps' : 'integral.gap', { point })];
 }

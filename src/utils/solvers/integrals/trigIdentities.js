@@ -122,7 +122,7 @@ export function inAngle(call, slope) {
 }
 
 /** The largest k for which each call's angle is a small whole multiple of kx, plus a constant. */
-export function commonSlope(calls) {
+function commonSlope(calls) {
   const slopes = calls.map((call) => coefficients(call.args[0], 1)?.[1]);
   const ratios = slopes.every(Boolean) && slopes.map((slope) => C.div(slope, C.abs(slopes[0])));
   if (!ratios || !ratios.every(C.isNum)) return undefined;

@@ -9,8 +9,8 @@ import { singularPoints } from '../../numeric/singularPoints.js';
 import { valueNear } from '../../numeric/valueNear.js';
 
 const POLES = { tan: 'cos', sec: 'cos', cot: 'sin', csc: 'sin', coth: 'sinh', csch: 'sinh' };
-const REACH = 13;
-const BUDGET = 40000;
+const REACH = 7;
+const BUDGET = 16000;
 const NEARBY = 1e-5;
 
 /** The parts whose zeros leave `a` without a value. */

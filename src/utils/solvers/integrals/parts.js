@@ -46,10 +46,13 @@ function stepsToV(sheet, { part, v }) {
 export function writeChoice(sheet, choice, rule) {
   const [first, second] = sheet.taken.includes('u') || sheet.taken.includes('v') ? ['p', 'q'] : ['u', 'v'];
   const [u, v, du, dv] = [W.sym(first), W.sym(second), W.differential(first), W.differential(second)];
-  const where = { ...sheet.where, [first]: sheet.show(choice.u), [second]: sheet.show(choice.v) };
+  const shownV = sheet.show(choice.v);
+  // v may have values where dv has none, and is not meant there.
+  const onlyWithDv = W.add(shownV, W.mul(W.num(0), sheet.show(choice.dv)));
+  const where = { ...sheet.where, [first]: sheet.show(choice.u), [second]: onlyWithDv };
   const chosen = W.list(W.eq(u, where[first]), W.eq(dv, sheet.differential(choice.dv)));
   sheet.note(rule, { factor: choice.u, u }, chosen, { where });
-  const found = W.list(W.eq(du, sheet.differential(slopeOf(choice.u))), W.eq(v, where[second]));
+  const found = W.list(W.eq(du, sheet.differential(slopeOf(choice.u))), W.eq(v, shownV));
   sheet.note('integral.parts.pieces', { u, dv }, found, { where, substeps: stepsToV(sheet, choice) });
   return W.eq(W.integral(u, second), W.sub(W.mul(u, v), W.integral(v, first)));
 }

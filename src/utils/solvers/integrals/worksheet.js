@@ -23,13 +23,15 @@ function withSurdsBelow(written) {
 
 const ARRANGEMENT = new Set(['add', 'mul', 'neg', 'group']);
 
+const AS_POWERS = { sqrt: ['pow', 'div', 1, 2], cbrt: ['pow', 'div', 1, 3], exp: ['pow', 'e'] };
+
 const ingredients = (tree) =>
   collect(tree, (node) => !ARRANGEMENT.has(node.type))
-    .map((node) => node.name ?? node.value?.n ?? node.type)
+    .flatMap((node) => AS_POWERS[node.name] ?? node.name ?? node.value?.n ?? node.type)
     .sort()
     .join();
 
-/** Whether two written trees differ only in order and brackets, which is not worth a step. */
+/** Whether two written trees differ only in order, brackets and the way a root is written, which is not worth a step. */
 export const looksAlike = (a, b) => ingredients(a) === ingredients(b);
 
 export const termsInOrder = (a) => (a.kind === 'add' ? orderTerms(a) : [a]);
@@ -44,9 +46,11 @@ export function scaled(coefficient, tree) {
   return W.mul(toWritten(coefficient), ...factorsOf(tree));
 }
 
-/** `letter` stands for the search's x, `taken` lists the letters in use, and `where` says what they stand for. */
+/**
+ * `letter` stands for the search's x, `taken` lists the letters in use, and `where` says what they stand for.
+ * `inParts` keeps the letter u free inside an integration by parts.
+ */
 export function worksheet(derivation, { letter, taken = [letter], where = {}, done = [], factor = C.ONE, inParts }) {
-  const state = { letter, taken, where, done, factor, inParts };
   function show(a) {
     const tree = SURD.test(a.key) ? withSurdsBelow(toWritten(a)) : toWritten(a);
     return letter === 'x' ? tree : plugIn(tree, 'x', W.sym(letter));
@@ -62,7 +66,12 @@ export function worksheet(derivation, { letter, taken = [letter], where = {}, do
   }
 
   const sheet = {
-    ...state,
+    letter,
+    taken,
+    where,
+    done,
+    factor,
+    inParts,
     derivation,
     show,
     setLine,
@@ -75,7 +84,8 @@ export function worksheet(derivation, { letter, taken = [letter], where = {}, do
       return C.looksNegative(a) ? W.neg(W.mul(show(C.neg(a)), d)) : W.mul(show(a), d);
     },
     freeLetter: (choices) => choices.find((choice) => !taken.includes(choice)) ?? `${choices[0]}${taken.length}`,
-    changed: (changes, other = derivation) => worksheet(other, { ...state, ...changes }),
+    changed: (changes, other = derivation) =>
+      worksheet(other, { letter, taken, where, done, factor, inParts, ...changes }),
 
     /** Parameters may be canonical nodes, here and in every step of a worksheet. */
     note: (rule, params, math, options) => derivation.note(rule, shown(params), math, options),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readConstant } from '../../src/utils/calculators/fields.js';
 import * as W from '../../src/utils/expr/written.js';
 import { extrapolate } from '../../src/utils/numeric/nearPoint.js';

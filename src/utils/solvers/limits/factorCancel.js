@@ -23,7 +23,7 @@ function factored(polynomial, x) {
 const descending = (polynomial, x) => toWritten(P.toCanonical(polynomial, x));
 
 /** Adds the step that cancels what `factors` share, if they share anything with the variable in it. */
-export function cancelStep(d, factors, approach) {
+function cancelStep(d, factors, approach) {
   const { factors: left, merged } = cancel(factors);
   const common = merged.find((base) => !C.isConstant(base));
   if (merged.length === 0) return false;

@@ -72,7 +72,8 @@ const summary = (f, value, inner) => (sheet) => {
 /**
  * ∫f dx is ∫integrand du, where u is `inner`, a function of x with values in `range`.
  * `introduce(outer, next)` gets a worksheet for each letter. `raw()` describes the integrand before cancelling.
- * `back` takes a term in u to terms in x, and `writeBack(outer, next, terms, inX)` takes the place of the plain last step.
+ * `back` takes a term in u to terms in x, and `writeBack(outer, next, terms, inX)` takes the place of the plain
+ * last step.
  */
 export function substituted(goal, { inner, integrand, range, method, introduce, raw, back, writeBack, letters }) {
   const part = solvePart(goal, integrand, range ?? rangeOf(inner, goal.range));

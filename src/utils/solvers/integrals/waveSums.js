@@ -20,7 +20,10 @@ function waveCoefficients(sum, { sin, cos }) {
   return basis.map((part) => C.add(...terms.filter(([, wave]) => C.equals(part, wave)).map(([size]) => size)));
 }
 
-/** (a sin x + b cos x)/(c sin x + d cos x): the numerator is a multiple of the denominator plus one of its derivative. */
+/**
+ * (a sin x + b cos x)/(c sin x + d cos x): the numerator is a multiple of the denominator plus one of its
+ * derivative.
+ */
 export function waveQuotient(goal) {
   if (soleFamily(goal.f) !== CIRCULAR) return undefined;
   const functions = functionsOf(CIRCULAR, X);
@@ -56,7 +59,10 @@ export function auxiliaryAngle(goal) {
   return rewrittenByIdentities(goal, [[sum, single]], 'integral.trig.identity');
 }
 
-/** u = sin x ± cos x, whose square is 1 ± 2 sin x cos x. Any a sin x + b cos x splits into the derivatives of the two. */
+/**
+ * u = sin x ± cos x, whose square is 1 ± 2 sin x cos x. Any a sin x + b cos x splits into the derivatives of the
+ * two.
+ */
 export function sumOfWaves(goal) {
   if (soleFamily(goal.f) !== CIRCULAR) return undefined;
   const functions = functionsOf(CIRCULAR, X);

@@ -31,7 +31,10 @@ const ingredients = (tree) =>
     .sort()
     .join();
 
-/** Whether two written trees differ only in order, brackets and the way a root is written, which is not worth a step. */
+/**
+ * Whether two written trees differ only in order, brackets and the way a root is written, which is not worth a
+ * step.
+ */
 export const looksAlike = (a, b) => ingredients(a) === ingredients(b);
 
 export const termsInOrder = (a) => (a.kind === 'add' ? orderTerms(a) : [a]);

@@ -11,14 +11,26 @@ import {
   waveCentre,
 } from '../../utils/plot/unitCircleModel.js';
 import { MathLabel } from '../math/index.js';
-import { VizFrame, useLatest } from '../plot/index.js';
+import { VizFrame, useLatest, useSettled } from '../plot/index.js';
 import { Button, Chip, Column, Row, mathSize, useTheme, useWording } from '../ui/index.js';
 import { CirclePlot } from './unitCircle/CirclePlot.js';
 import { ValueCells } from './unitCircle/ValueCells.js';
 import { WavePlot } from './unitCircle/WavePlot.js';
 
 const READOUT_HEIGHT = 32;
+// Numbers follow a drag about ten times a second, which is as fast as they can be read.
+const NUMBERS_WAIT_MS = 50;
+const NUMBERS_MAX_WAIT_MS = 100;
 const PLACING_RULES = ['trigonometry.referenceAngle', 'trigonometry.quadrant.first', 'trigonometry.onAxis'];
+
+const Readout = memo(function Readout({ reading }) {
+  const { fontScale } = useTheme();
+  return (
+    <View style={[styles.readout, { height: READOUT_HEIGHT * fontScale }]}>
+      <MathLabel tree={angleReadout(reading)} size={mathSize.line - 2} />
+    </View>
+  );
+});
 
 const Controls = memo(function Controls({ snaps, onSnaps, moved, onBack, onSolve }) {
   const { t } = useTranslation();
@@ -32,21 +44,14 @@ const Controls = memo(function Controls({ snaps, onSnaps, moved, onBack, onSolve
         selected={snaps}
         onPress={() => onSnaps(!snaps)}
       />
-      <Button testID="circle-solve" label={t('trigonometry.circle.solve')} disabled={!moved} onPress={onSolve} />
-      <Button
-        testID="circle-back"
-        look="quiet"
-        label={t('trigonometry.circle.back')}
-        disabled={!moved}
-        onPress={onBack}
-      />
+      <Button testID="solve-this" label={t('plot.solveThis')} disabled={!moved} onPress={onSolve} />
+      <Button testID="circle-reset" look="quiet" label={t('plot.reset')} disabled={!moved} onPress={onBack} />
     </Row>
   );
 });
 
 export function UnitCircle({ viz, steps, revealed, answerShown, onSolve }) {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
   const { format, spoken } = useWording();
   const { unit } = viz;
   const solved = useMemo(() => solvedReading(viz), [viz]);
@@ -63,6 +68,8 @@ export function UnitCircle({ viz, steps, revealed, answerShown, onSolve }) {
   const showsReference = showsValues || steps.slice(0, revealed).some(({ rule }) => PLACING_RULES.includes(rule));
   const shows = useMemo(() => ({ values: showsValues, reference: showsReference }), [showsValues, showsReference]);
   const summary = useMemo(() => circleSummary(reading, name, shows, viz.angle), [reading, name, shows, viz]);
+  const current = useMemo(() => ({ reading, hidden: !showsValues }), [reading, showsValues]);
+  const numbers = useSettled(current, NUMBERS_WAIT_MS, NUMBERS_MAX_WAIT_MS);
 
   const moveTo = (angle) =>
     setPosition((old) => (angle === old.degrees ? old : { degrees: angle, centre: waveCentre(angle, old.centre) }));
@@ -81,13 +88,11 @@ export function UnitCircle({ viz, steps, revealed, answerShown, onSolve }) {
   return (
     <VizFrame testID="viz-unitCircle" title={t('trigonometry.circle.title')} summary={summary}>
       <Column>
-        <View testID="circle-angle" style={[styles.readout, { height: READOUT_HEIGHT * fontScale }]}>
-          <MathLabel tree={angleReadout(reading)} size={mathSize.line - 2} />
-        </View>
+        <Readout reading={numbers.reading} />
         <CirclePlot reading={reading} name={name} shows={shows} control={control} settle={settle} />
         <WavePlot reading={reading} name={name} centre={centre} unit={unit} control={control} settle={settle} />
       </Column>
-      <ValueCells values={reading.values} hidden={!showsValues} picked={name} onPick={setName} />
+      <ValueCells values={numbers.reading.values} hidden={numbers.hidden} picked={name} onPick={setName} />
       <Controls snaps={snaps} onSnaps={setSnaps} moved={moved} onBack={goBack} onSolve={solveThis} />
     </VizFrame>
   );

@@ -27,10 +27,6 @@ export const CIRCLE_VIEW = { xMin: -1.42, xMax: 1.42, yMin: -1.42, yMax: 1.42 };
 export const CIRCLE = arcPoints(ORIGIN, 1, 0, 2 * Math.PI);
 
 const polar = (radius, radians) => [radius * Math.cos(radians), radius * Math.sin(radians)];
-export const UNIT_LABELS = [
-  { x: 1, y: 0, content: W.num(1), side: 'belowRight' },
-  { x: 0, y: 1, content: W.num(1), side: 'aboveLeft' },
-];
 export const SPECIAL_POINTS = Array.from({ length: 360 / SPECIAL_STEP }, (_, i) =>
   polar(1, (i * SPECIAL_STEP) / RADIAN),
 );
@@ -166,7 +162,7 @@ export function waveOf(name, centre, unit) {
 export const valueStatement = (name, { exact, decimal }) =>
   W.eq(W.fn(name, THETA), ...[exact, decimal].filter(Boolean));
 
-/** A value's decimal as plain text, since typesetting six numbers for every frame of a drag is too slow. */
+/** A value's decimal as plain text, which is quicker to show during a drag than typeset maths. */
 export function decimalText({ approx, decimal }, format) {
   if (!decimal) return undefined;
   if (Math.abs(Math.log10(Math.abs(approx))) > 3.5)

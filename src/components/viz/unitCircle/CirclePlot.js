@@ -1,26 +1,32 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { num } from '../../../utils/expr/written.js';
+import { typeset } from '../../../utils/notation/typeset/index.js';
 import {
   CIRCLE,
   CIRCLE_VIEW,
   SPECIAL_POINTS,
-  UNIT_LABELS,
   angleTowards,
   circleDrawing,
 } from '../../../utils/plot/unitCircleModel.js';
-import { Dots, Grid, Handle, Outline, Plot, Region } from '../../plot/index.js';
-import { useTheme } from '../../ui/index.js';
+import { MathGlyphs } from '../../math/index.js';
+import { Dots, Grid, Handle, Outline, Plot, Region, useFrame } from '../../plot/index.js';
+import { mathSize, useTheme } from '../../ui/index.js';
 
 const LARGEST_SIZE = 440;
 const squareUpTo = (width) => Math.min(width, LARGEST_SIZE);
 
 const Backdrop = memo(function Backdrop() {
   const { colors } = useTheme();
+  const { toX, toY } = useFrame();
+  const one = { drawing: typeset(num(1)), size: mathSize.label, color: colors.muted };
   return (
     <>
       <Grid x="bare" y="bare" lines={false} />
       <Outline points={CIRCLE} color={colors.text} width={1.5} />
       <Dots points={SPECIAL_POINTS} radius={2.5} color={colors.text} />
+      <MathGlyphs {...one} x={toX(1) + 5} y={toY(0) + 16} />
+      <MathGlyphs {...one} x={toX(0) - 12} y={toY(1) - 6} />
     </>
   );
 });
@@ -46,7 +52,6 @@ export function CirclePlot({ reading, name, shows, control, settle }) {
         coloured(labels.angle, colors.accent),
         coloured(labels.reference, referenceColor),
         coloured(labels.segment, functionColor),
-        ...UNIT_LABELS.map((label) => coloured(label, colors.muted)),
       ]}
       handles={
         <Handle

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { msg } from '../../../utils/expr/message.js';
@@ -51,7 +51,7 @@ function Cell({ name, value, hidden, selected, onPick }) {
 }
 
 /** All six values, each of which picks its function. */
-export function ValueCells({ values, hidden, picked, onPick }) {
+export const ValueCells = memo(function ValueCells({ values, hidden, picked, onPick }) {
   const { t } = useTranslation();
   return (
     <Row role="radiogroup" aria-label={t('trigonometry.circle.pick')} style={styles.cells}>
@@ -60,7 +60,7 @@ export function ValueCells({ values, hidden, picked, onPick }) {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cells: { alignItems: 'stretch', gap: 6 },

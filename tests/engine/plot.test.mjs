@@ -99,7 +99,7 @@ test('at every zoom and place, both axes have numbers that neither collide nor c
         numbers.map(({ box }) => box),
         FRAME,
       );
-      for (const axis of 'xy') assert.ok(numbers.some(({ key }) => key[0] === axis));
+      for (const axis of 'xy') assert.ok(numbers.some((number) => number.axis === axis));
       assert.ok(numbers.every(({ text }) => text.length <= 10));
     }),
     seeded(300),

@@ -32,7 +32,7 @@ export function Canvas({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { spoken } = useWording();
-  const { shown, sampled, move, jump, stop } = useMovingView(view, onView);
+  const { shown, sampled, move, end, jump } = useMovingView(view, onView);
   const { trace, evaluate, drag } = useTrace(evaluation, { view: shown, onJump: jump, onEvaluate });
   const [chosen, setChosen] = useState();
   const index = points.findIndex(({ key }) => key === chosen);
@@ -54,14 +54,7 @@ export function Canvas({
     const from = selected || direction < 0 ? Math.max(index, 0) : -1;
     choose(points[(from + direction + points.length) % points.length]);
   });
-  const fit = useLatest(() => {
-    stop();
-    onView({ ...frameCurves(curves), equalUnits: false });
-  });
-  const reset = useLatest(() => {
-    stop();
-    onReset();
-  });
+  const fit = useLatest(() => onView({ ...frameCurves(curves), equalUnits: false }));
 
   const labels = [
     selected && { x: selected.x, y: selected.y, content: selected.pair },
@@ -104,6 +97,7 @@ export function Canvas({
           avoid={avoid}
           handles={handle}
           onMove={move}
+          onMoveEnd={end}
           onPoint={tap}
           style={StyleSheet.absoluteFill}
         >
@@ -123,7 +117,7 @@ export function Canvas({
         onStep={points.length > 0 ? step : undefined}
         onJump={jump}
         onFit={curves.length > 0 ? fit : undefined}
-        onReset={reset}
+        onReset={onReset}
       />
     </View>
   );

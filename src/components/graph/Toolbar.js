@@ -18,7 +18,7 @@ export const Toolbar = memo(function Toolbar({ onStep, onJump, onFit, onReset })
       <IconButton icon="remove" label={t('graph.tab.zoomOut')} onPress={() => onJump({ zoom: 1 / ZOOM })} />
       <IconButton icon="add" label={t('graph.tab.zoomIn')} onPress={() => onJump({ zoom: ZOOM })} />
       <IconButton icon="scan-outline" label={t('graph.tab.fit')} disabled={!onFit} onPress={onFit} />
-      <IconButton icon="refresh-outline" label={t('graph.tab.reset')} onPress={onReset} />
+      <IconButton icon="refresh-outline" label={t('graph.tab.reset')} onPress={() => onReset()} />
     </Directed>
   );
 });

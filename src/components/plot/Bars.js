@@ -1,9 +1,9 @@
-import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { outlinePath } from '../../utils/plot/paths.js';
 import { Shading } from './Region.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 const corners = ({ from, to, height, endHeight = height, base = 0 }) => [
   [from, base],
@@ -16,7 +16,7 @@ const corners = ({ from, to, height, endHeight = height, base = 0 }) => [
  * `bars` is [{from, to, height, endHeight?, base?}], all drawn as one path; `endHeight` makes a trapezium.
  * Takes `series`, `color`, `opacity` and `hatch` as Region does, and `width` for the outline.
  */
-export const Bars = memo(function Bars({ bars, hatch, opacity = 0.3, testID, ...look }) {
+export const Bars = memoByValue(function Bars({ bars, hatch, opacity = 0.3, testID, ...look }) {
   const frame = useFrame();
   const stroke = useStroke({ width: 1, dashed: false, ...look });
   const path = bars

@@ -1,4 +1,4 @@
-import { memo, useContext, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { compile } from '../../utils/expr/compile.js';
 import { curveModel } from '../../utils/plot/curveModel.js';
@@ -6,6 +6,7 @@ import { strokePath } from '../../utils/plot/paths.js';
 import { Marker } from './Marker.js';
 import { SamplingContext, useFrame } from './context.js';
 import { useStroke } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 /** The {lines, holes} of a written `tree` in `variable`, or of a plain function `f`. */
 export function useCurve({ f, tree, variable = 'x', from, to }, frame) {
@@ -24,9 +25,9 @@ function carriedOver(sampled, frame) {
 /**
  * The graph of a written `tree` in `variable`, broken at poles and jumps, with hollow points at its holes unless
  * `holes={false}`. A plain function `f` may stand in for the tree. `from` and `to` limit it; see useStroke for its look.
- * It is sampled again only when these change, so keep `tree` or `f` the same between renders.
+ * It is sampled again only when these change, so keep `f` the same between renders.
  */
-export const Curve = memo(function Curve({ holes = true, opacity, testID, ...props }) {
+export const Curve = memoByValue(function Curve({ holes = true, opacity, testID, ...props }) {
   const frame = useFrame();
   const sampled = useContext(SamplingContext);
   const stroke = useStroke(props);

@@ -1,29 +1,39 @@
 import { memo, useContext, useMemo } from 'react';
 import { G, Path, Text } from 'react-native-svg';
 import { TICK_SIZE, gridModel } from '../../utils/plot/gridModel.js';
+import { pixel } from '../../utils/plot/paths.js';
 import { overlaps } from '../../utils/plot/placeLabels.js';
 import { useTheme, useWording } from '../ui/index.js';
 import { SYSTEM_FONT, usePlotFontScale } from './Labels.js';
 import { LabelBoxesContext, useFrame } from './context.js';
+import { memoByValue } from './memoByValue.js';
 
-const TickNumber = memo(function TickNumber({ x, y, text }) {
-  return (
-    <Text x={x} y={y} textAnchor="middle">
+const Numbers = memoByValue(function Numbers({ numbers }) {
+  return numbers.map(({ x, y, text }, i) => (
+    <Text key={i} x={x} y={y}>
       {text}
     </Text>
-  );
+  ));
 });
 
-function TickNumbers({ numbers, fontScale }) {
+/** The numbers are set relative to the first, so that a pan moves one group and sets no text. */
+function AxisNumbers({ axis, numbers, size }) {
   const { colors } = useTheme();
   const labels = useContext(LabelBoxesContext);
+  const shown = numbers.filter(
+    (number) => number.axis === axis && !labels.some((label) => overlaps(number.box, label)),
+  );
+  if (shown.length === 0) return null;
+  const [first] = shown;
   return (
-    <G fill={colors.muted} fontFamily={SYSTEM_FONT} fontSize={TICK_SIZE * fontScale}>
-      {numbers
-        .filter(({ box }) => !labels.some((label) => overlaps(box, label)))
-        .map(({ key, x, y, text }) => (
-          <TickNumber key={key} x={x} y={y} text={text} />
-        ))}
+    <G
+      transform={`translate(${Math.round(first.x)} ${Math.round(first.y)})`}
+      fill={colors.muted}
+      fontFamily={SYSTEM_FONT}
+      fontSize={size}
+      textAnchor="middle"
+    >
+      <Numbers numbers={shown.map(({ x, y, text }) => ({ x: pixel(x - first.x), y: pixel(y - first.y), text }))} />
     </G>
   );
 }
@@ -44,7 +54,8 @@ export const Grid = memo(function Grid({ x = 'number', y = 'number', lines = tru
       {lines && <Path d={grid.minor} stroke={colors.grid} strokeOpacity={0.55} fill="none" />}
       {lines && <Path d={grid.major} stroke={colors.border} fill="none" />}
       <Path d={grid.axes} stroke={colors.axis} strokeWidth={1.25} fill="none" />
-      <TickNumbers numbers={grid.numbers} fontScale={fontScale} />
+      <AxisNumbers axis="x" numbers={grid.numbers} size={TICK_SIZE * fontScale} />
+      <AxisNumbers axis="y" numbers={grid.numbers} size={TICK_SIZE * fontScale} />
     </>
   );
 });

@@ -5,12 +5,13 @@ import { TOUCH_TARGET, useTheme } from '../ui/index.js';
 import { adjustable } from './adjustable.js';
 import { useFrame } from './context.js';
 import { DragArea } from './gestures.js';
+import { memoByValue } from './memoByValue.js';
 
 const HALO = 32;
 const DOT = 16;
 
 /** The dot in a soft ring that says "drag me". */
-export function Knob({ color }) {
+export const Knob = memoByValue(function Knob({ color }) {
   const { colors } = useTheme();
   const backgroundColor = color ?? colors.accent;
   return (
@@ -19,7 +20,7 @@ export function Knob({ color }) {
       <View style={[styles.dot, { backgroundColor, borderColor: colors.surface }]} />
     </>
   );
-}
+});
 
 /**
  * A point at (x, y) that stands for one `value` (x by default) between `min` and `max`. It goes in a Plot's `handles`.

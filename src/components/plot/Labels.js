@@ -5,6 +5,7 @@ import { UNITS_PER_EM, typeset } from '../../utils/notation/typeset/index.js';
 import { placeLabels } from '../../utils/plot/placeLabels.js';
 import { MathGlyphs } from '../math/index.js';
 import { mathSize, useTheme, useWording } from '../ui/index.js';
+import { memoByValue } from './memoByValue.js';
 
 const PADDING = 2;
 const WORD_SIZE = 0.86;
@@ -58,13 +59,14 @@ export function usePlacedLabels(labels, frame, avoid) {
   }, [labels, frame, avoid, em, format]);
 }
 
-export function Labels({ placed }) {
+const Label = memoByValue(function Label({ content, drawing, color, left, top, width, height, baseline, em }) {
   const { colors } = useTheme();
-  return placed.map(({ content, drawing, color = colors.ink, left, top, width, height, baseline, em }, i) => (
-    <G key={i} transform={`translate(${left} ${top})`}>
+  const fill = color ?? colors.ink;
+  return (
+    <G transform={`translate(${left} ${top})`}>
       <Rect width={width} height={height} rx={4} fill={colors.surface} fillOpacity={0.82} />
       {drawing ? (
-        <MathGlyphs drawing={drawing} size={em} x={PADDING} y={PADDING + baseline} color={color} />
+        <MathGlyphs drawing={drawing} size={em} x={PADDING} y={PADDING + baseline} color={fill} />
       ) : (
         <Text
           x={width / 2}
@@ -72,11 +74,13 @@ export function Labels({ placed }) {
           textAnchor="middle"
           fontFamily={SYSTEM_FONT}
           fontSize={WORD_SIZE * em}
-          fill={color}
+          fill={fill}
         >
           {content}
         </Text>
       )}
     </G>
-  ));
-}
+  );
+});
+
+export const Labels = ({ placed }) => placed.map((label, i) => <Label key={i} {...label} />);

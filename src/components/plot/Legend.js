@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { isNode } from '../../utils/expr/written.js';
@@ -6,9 +5,10 @@ import { MathLabel, Sentence } from '../math/index.js';
 import { AppText, Row, mathSize, space, useTheme } from '../ui/index.js';
 import { Shading } from './Region.js';
 import { useStroke } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 /** A sample of a layer's look. `kind` is 'line', 'area' or 'point'; the other props are that layer's own. */
-export function Swatch({ kind = 'line', hatch, hollow, opacity, ...look }) {
+export const Swatch = memoByValue(function Swatch({ kind = 'line', hatch, hollow, opacity, ...look }) {
   const { colors } = useTheme();
   const stroke = useStroke(look);
   const color = stroke.stroke;
@@ -21,7 +21,7 @@ export function Swatch({ kind = 'line', hatch, hollow, opacity, ...look }) {
       )}
     </Svg>
   );
-}
+});
 
 function Name({ content }) {
   if (typeof content === 'string') return <AppText variant="caption">{content}</AppText>;
@@ -33,7 +33,7 @@ function Name({ content }) {
 }
 
 /** `items` is [{content, ...a Swatch's props}], where `content` is a string, a message or a short written tree. */
-export const Legend = memo(function Legend({ items }) {
+export const Legend = memoByValue(function Legend({ items }) {
   return (
     <Row style={styles.legend}>
       {items.filter(Boolean).map(({ content, ...look }, i) => (

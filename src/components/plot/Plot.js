@@ -22,6 +22,7 @@ const OVERSCAN = 1.7;
  *   handles     Handle elements
  *   onPoint     ({x, y}, frame) for a tap or a sideways drag, which leaves the page free to scroll
  *   onMove      ({from, to, zoom}), as moveView takes it, makes the plot pan and zoom; onPoint then gets only taps
+ *   onMoveEnd   when the fingers lift or the wheel rests
  *   sampledView while panning, the settled view whose cached curves are moved
  * The drawing is hidden from screen readers: VizFrame's summary speaks for it.
  */
@@ -35,6 +36,7 @@ export function Plot({
   handles,
   onPoint,
   onMove,
+  onMoveEnd,
   sampledView,
   children,
   testID,
@@ -80,7 +82,7 @@ export function Plot({
     >
       <FrameContext value={frame}>
         {onMove ? (
-          <PanZoomArea onMove={move} onTap={point}>
+          <PanZoomArea onMove={move} onMoveEnd={onMoveEnd} onTap={point}>
             {drawing}
           </PanZoomArea>
         ) : onPoint ? (

@@ -1,9 +1,10 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { Defs, Path, Pattern } from 'react-native-svg';
 import { areaPath, outlinePath } from '../../utils/plot/paths.js';
 import { useCurve } from './Curve.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 const TILE = 8;
 const HATCHES = { up: 'M-1 1l2-2M0 8l8-8M7 9l2-2', down: 'M-1 7l2 2M0 0l8 8M7-1l2 2' };
@@ -33,7 +34,7 @@ export function Shading({ path, color, hatch, opacity = 0.18, testID }) {
  * x-axis from `from` to `to`, which may be infinite. `side` keeps only the part 'above' or 'below' the axis.
  * `series` or `color` tints it to `opacity`, and `hatch` is 'up' or 'down'.
  */
-export const Region = memo(function Region({ points, side, hatch, opacity, testID, ...props }) {
+export const Region = memoByValue(function Region({ points, side, hatch, opacity, testID, ...props }) {
   const frame = useFrame();
   const curve = useCurve(props, frame);
   const path = points ? outlinePath(points, frame, true) : areaPath(curve.lines, frame, side);

@@ -2,14 +2,15 @@ import { Path } from 'react-native-svg';
 import { lineAcross, outlinePath } from '../../utils/plot/paths.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 /** Straight lines through `points` [[x, y], …], `closed` or not. See arcPoints for arcs, and useStroke for the look. */
-export function Outline({ points, closed, opacity, testID, ...look }) {
+export const Outline = memoByValue(function Outline({ points, closed, opacity, testID, ...look }) {
   const frame = useFrame();
   const stroke = useStroke({ width: 2, ...look });
   if (points.some(([x, y]) => Number.isNaN(x) || Number.isNaN(y))) return null;
   return <Path testID={testID} d={outlinePath(points, frame, closed)} opacity={opacity} {...stroke} />;
-}
+});
 
 /** From one point [x, y] to another. */
 export const Segment = ({ from, to, ...props }) => <Outline points={[from, to]} {...props} />;

@@ -7,15 +7,12 @@ import { AppText, Directed, TOUCH_TARGET, space, useTheme } from '../ui/index.js
 import { Knob, knobTarget } from './Handle.js';
 import { adjustable } from './adjustable.js';
 import { ScrubArea } from './gestures.js';
+import { useLatest } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 const END_ROOM = TOUCH_TARGET / 2;
 
-/**
- * A track for a `value` from `min` to `max` in multiples of `step`. `label` names it for a screen reader.
- * `caption` is what is seen: a string above the track (the label by default), or a written tree such as a = 2 beside it.
- * `valueText` is the spoken value, and is also shown after a string caption. Calls `onChange(value)` and `onRelease(value)`.
- */
-export function Slider({ caption, color, testID, ...control }) {
+const Track = memoByValue(function Track({ caption, color, testID, ...control }) {
   const { colors, fontScale } = useTheme();
   const [width, setWidth] = useState(0);
   const { label, value, valueText, min, max, step = 1, onChange, onRelease } = control;
@@ -65,7 +62,16 @@ export function Slider({ caption, color, testID, ...control }) {
       <Directed>{track}</Directed>
     </View>
   );
-}
+});
+
+/**
+ * A track for a `value` from `min` to `max` in multiples of `step`. `label` names it for a screen reader.
+ * `caption` is what is seen: a string above the track (the label by default), or a written tree such as a = 2 beside it.
+ * `valueText` is the spoken value, and is also shown after a string caption. Calls `onChange(value)` and `onRelease(value)`.
+ */
+export const Slider = ({ onChange, onRelease, ...props }) => (
+  <Track {...props} onChange={useLatest(onChange)} onRelease={useLatest(onRelease)} />
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

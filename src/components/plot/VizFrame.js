@@ -1,21 +1,24 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Sentence } from '../math/index.js';
 import { Card, Column, space } from '../ui/index.js';
 import { DraggingContext } from './context.js';
 import { useSettled } from './hooks.js';
+import { memoByValue } from './memoByValue.js';
 
 const SUMMARY_WAIT_MS = 120;
 const SUMMARY_MAX_WAIT_MS = 600;
 
+const SummarySentence = memoByValue(Sentence);
+
 /** A picture in words: a message or a list of them, where false entries are skipped. */
-export const Summary = memo(function Summary({ summary }) {
+export const Summary = memoByValue(function Summary({ summary }) {
   return (
     <Column testID="viz-summary" gap={space.xs}>
       {[summary]
         .flat()
         .filter(Boolean)
         .map((message, i) => (
-          <Sentence key={i} message={message} />
+          <SummarySentence key={i} message={message} />
         ))}
     </Column>
   );

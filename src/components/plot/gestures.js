@@ -1,4 +1,5 @@
 // Every gesture on a picture. Only a handle and a pannable plot take a vertical drag; elsewhere the page scrolls.
+import debounce from 'lodash.debounce';
 import { useContext, useEffect, useMemo, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,6 +8,7 @@ import { useLatest } from './hooks.js';
 
 const SLOP = 8;
 const WHEEL_ZOOM = 0.002;
+const WHEEL_REST_MS = 200;
 const WHEEL_LINE_PIXELS = 16;
 // Browsers report a trackpad's pinch as a wheel with the control key, in much smaller steps.
 const TRACKPAD_BOOST = 5;
@@ -86,9 +88,10 @@ export function ScrubArea({ onPoint, onRelease, ...props }) {
 }
 
 /** A view that is panned, pinched and wheeled. `onMove({from, to, zoom})` takes pixels, as `onTap(x, y)` does. */
-export function PanZoomArea({ onMove, onTap, children, ...props }) {
+export function PanZoomArea({ onMove, onMoveEnd, onTap, children, ...props }) {
   const element = useRef(undefined);
   const move = useLatest(onMove);
+  const end = useLatest(onMoveEnd);
   const tapped = useLatest(onTap);
   // On the web, a pinch and the wheel are placed in the window rather than in the view.
   const zoomAt = useLatest((x, y, zoom) => {
@@ -99,24 +102,31 @@ export function PanZoomArea({ onMove, onTap, children, ...props }) {
     const drag = pan()
       .minDistance(SLOP / 2)
       .averageTouches(true)
-      .onChange(({ changeX, changeY }) => move({ from: [0, 0], to: [changeX, changeY] }));
+      .onChange(({ changeX, changeY }) => move({ from: [0, 0], to: [changeX, changeY] }))
+      .onEnd(() => end());
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onChange(({ focalX, focalY, scaleChange }) => zoomAt(focalX, focalY, scaleChange));
+      .onChange(({ focalX, focalY, scaleChange }) => zoomAt(focalX, focalY, scaleChange))
+      .onEnd(() => end());
     return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap(tapped));
-  }, [move, zoomAt, tapped]);
+  }, [move, zoomAt, end, tapped]);
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
     const target = element.current;
+    const endSoon = debounce(end, WHEEL_REST_MS);
     function onWheel(event) {
       event.preventDefault();
       const pixels = event.deltaY * (event.deltaMode ? WHEEL_LINE_PIXELS : 1) * (event.ctrlKey ? TRACKPAD_BOOST : 1);
       zoomAt(event.clientX, event.clientY, Math.exp(-WHEEL_ZOOM * pixels));
+      endSoon();
     }
     target.addEventListener('wheel', onWheel, { passive: false });
-    return () => target.removeEventListener('wheel', onWheel);
-  }, [zoomAt]);
+    return () => {
+      endSoon.cancel();
+      target.removeEventListener('wheel', onWheel);
+    };
+  }, [zoomAt, end]);
 
   return (
     <Area gesture={gesture} {...props}>

@@ -20,3 +20,4 @@ export { Summary, VizFrame } from './VizFrame.js';
 export { adjustable } from './adjustable.js';
 export { useFrame } from './context.js';
 export { useLatest, useSettled } from './hooks.js';
+export { memoByValue } from './memoByValue.js';

@@ -11,7 +11,7 @@ const NO_TICKS = { ticks: [], minor: [] };
 // On the middle of a pixel, a hairline stays sharp.
 const crisp = (pixel) => Math.floor(pixel) + 0.5;
 
-/** `x` and `y` are as Grid takes them. Returns the paths {minor, major, axes}, and `numbers`: [{key, x, y, text, box}]. */
+/** `x` and `y` are as Grid takes them. Returns the paths {minor, major, axes}, and `numbers`: [{axis, x, y, text, box}]. */
 export function gridModel(frame, { x, y, locale, fontScale }) {
   const { view, box, toX, toY } = frame;
   const height = TICK_SIZE * fontScale;
@@ -33,23 +33,23 @@ export function gridModel(frame, { x, y, locale, fontScale }) {
   const [numbersBelow, numbersLeft] = [box.bottom < frame.height, box.left > 0];
 
   const numbers = [];
-  function addNumber(key, text, leftFor, top) {
+  function addNumber(axis, text, leftFor, top) {
     const width = text.length * TICK_CHARACTER_WIDTH * fontScale;
-    const place = { left: Math.round(leftFor(width)), top: Math.round(top), width, height };
+    const place = { left: leftFor(width), top, width, height };
     const fits = place.left >= 0 && place.left + width <= frame.width && top >= 0 && top + height <= frame.height;
     if (fits && !numbers.some((other) => overlaps(place, other.box)))
-      numbers.push({ key, text, x: place.left + width / 2, y: place.top + 0.85 * height, box: place });
+      numbers.push({ axis, text, x: place.left + width / 2, y: place.top + 0.85 * height, box: place });
   }
 
   const row = numbersBelow ? box.bottom + GAP : clamp(toY(0) + GAP, GAP, frame.height - height - GAP);
-  across.ticks.forEach(({ value, text }, i) => {
+  across.ticks.forEach(({ value, text }) => {
     const besideAxis = value === 0 && hasYAxis && !numbersBelow;
-    addNumber(`x${i}`, text, (width) => toX(value) - (besideAxis ? width + GAP : width / 2), row);
+    addNumber('x', text, (width) => toX(value) - (besideAxis ? width + GAP : width / 2), row);
   });
   const column = (width) =>
     numbersLeft ? box.left - GAP - width : clamp(toX(0) - GAP - width, GAP, frame.width - width - GAP);
-  up.ticks.forEach(({ value, text }, i) => {
-    if (value !== 0 || numbersLeft) addNumber(`y${i}`, text, column, toY(value) - height / 2);
+  up.ticks.forEach(({ value, text }) => {
+    if (value !== 0 || numbersLeft) addNumber('y', text, column, toY(value) - height / 2);
   });
 
   return {

@@ -69,6 +69,10 @@ test('any angle has sound steps and values that satisfy the identities', () => {
   );
 });
 
+test('a line never repeats itself', () => {
+  assert.equal(english.text(at(7, 'rad').steps[0].after), '7 - 2π ≈ 0.7168');
+});
+
 test('a wrong sign in a step fails the checker', () => {
   const step = allSteps(at(210).steps).find(({ rule }) => rule === 'trigonometry.applySigns');
   assert.equal(checkStep({ ...step, where: { ...step.where, θ: written('150°') } }), false);

@@ -4,7 +4,7 @@ import { OUT_OF_BUDGET } from '../../number/budget.js';
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { writeConstant } from '../../algebra/writeConstant.js';
-import { rewrite, some, ungroup } from '../../expr/traverse.js';
+import { rewrite, sameTree, some, ungroup } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { decimalOf } from '../../steps/result.js';
 
@@ -48,8 +48,9 @@ export function exactly(exact, inDecimals = false) {
 /** A field's value, written as it was typed. */
 export const asTyped = (value) => ({ ...value, tree: ungroup(value.tree) });
 
-/** `… = exact ≈ decimal` */
-export const equalTo = (sides, { tree, decimal }) => W.eq(...sides, tree, ...(decimal ? [decimal] : []));
+/** `… = exact ≈ decimal`, without saying the last of `sides` twice. */
+export const equalTo = (sides, { tree, decimal }) =>
+  W.eq(...[...sides, !sameTree(sides[sides.length - 1], tree) && tree, decimal].filter(Boolean));
 
 /** `a = 3, b = 4` for the named quantities. */
 export const listed = (quantities, names = Object.keys(quantities)) =>

@@ -67,9 +67,10 @@ export function substitute(derivation, formula, known, { inDecimals, lookUp, app
 
   function advance(rule, results) {
     const changes = [...results].filter(([node, { tree }]) => !sameTree(node, tree));
+    const distinct = changes.filter(([node], i) => changes.findIndex(([other]) => sameTree(node, other)) === i);
     work.step(
       rule,
-      { work: W.list(...changes.map(([node, { tree }]) => W.eq(node, tree))) },
+      { work: W.list(...distinct.map(([node, { tree }]) => W.eq(node, tree))) },
       rewrite(work.line, (node) => (results.has(node) ? placed(results.get(node)) : values.get(node)?.tree)),
       { changed: changes.map(([, { tree }]) => tree) },
     );

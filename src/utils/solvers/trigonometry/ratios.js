@@ -30,8 +30,7 @@ function divisionSteps(derivation, top, bottom, result) {
   const fraction = () => signed(C.isOne(parts[1]) ? writeConstant(parts[0]) : W.div(...parts.map(writeConstant)));
   const multiplyBy = (factor) => (parts = parts.map((part) => expand(C.mul(part, factor))));
 
-  if (top.approx < 0 || bottom.approx < 0)
-    work.step(result.approx < 0 ? 'trigonometry.divide.oneMinus' : 'trigonometry.divide.twoMinuses', {}, fraction());
+  if (top.approx < 0 || bottom.approx < 0) work.step('trigonometry.divide.sign', {}, fraction());
   const denominator = C.num(Q.denominator(C.coefficientOf(C.termsOf(parts[1])[0])));
   multiplyBy(denominator);
   work.step('trigonometry.divide.clear', { factor: writeConstant(denominator) }, fraction());

@@ -1,6 +1,5 @@
 // The moves that solve a triangle. Each adds its steps and finds one part.
 import * as C from '../../algebra/canonical.js';
-import { sameTree } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { approximate, equalTo, exactly, listed } from '../geometry/quantity.js';
 import { lettersIn, substitute } from '../geometry/substitution.js';
@@ -112,11 +111,10 @@ export function workOnTriangle(derivation, given, { unit, inDecimals }) {
       const [square, formula] = lawOfCosines(name);
       const { substituted, result, values, options } = evaluate(formula, approx ** 2);
       const side = found(name, result.exact ? exactly(squareRoot(result.exact), inDecimals) : approximate(approx));
-      const isRootShown = !sameTree(W.sqrt(result.tree), side.tree);
       derivation
         .note('trigonometry.cosines.side', { side: sym(name), angle: sym(opposite(name)) }, W.eq(square, formula))
         .note('geometry.substitute', { values }, W.eq(square, substituted, result.tree), options)
-        .note('trigonometry.squareRoot', {}, equalTo([sym(name), ...(isRootShown ? [W.sqrt(result.tree)] : [])], side));
+        .note('trigonometry.squareRoot', {}, equalTo([sym(name), W.sqrt(result.tree)], side));
     },
 
     angleByCosines(name, approx) {

@@ -40,62 +40,103 @@ const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 function withCoefficient(coefficient, factors) {
   if (factors.length === 0) return num(coefficient);
   if (Q.isOne(coefficient)) return factors.length === 1 ? factors[0] : branch('mul', factors);
-  return branch('mul', [num(coefficient), ...factors]);
+  const args = [num(coefficient)];
+  for (let i = 0; i < factors.length; i++) args.push(factors[i]);
+  return branch('mul', args);
+}
+
+// Sums and products are mostly of two or three parts, so they are kept in order as they are gathered:
+// a Map and a sort cost several times as much.
+
+/** The first place in `items`, which are in order of their keys, whose key is not below `key`. */
+function placeOf(items, key) {
+  let low = 0;
+  for (let high = items.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (items[middle].key < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function insertAt(items, place, item) {
+  items.push(item);
+  for (let i = items.length - 1; i > place; i--) items[i] = items[i - 1];
+  items[place] = item;
+}
+
+/** Adds `scale` times each term to its group of like terms, and returns the sum of those that are numbers. */
+function gatherTerms(groups, terms, scale) {
+  let number = Q.ZERO;
+  spend(terms.length);
+  for (let i = 0; i < terms.length; i++) {
+    const coefficient = Q.mul(scale, coefficientOf(terms[i]));
+    const rest = withoutCoefficient(terms[i]);
+    if (rest === ONE) number = Q.add(number, coefficient);
+    else if (rest.kind === 'add') number = Q.add(number, gatherTerms(groups, rest.args, coefficient));
+    else {
+      const { key } = rest;
+      const place = placeOf(groups, key);
+      if (place < groups.length && groups[place].key === key) {
+        groups[place].coefficient = Q.add(groups[place].coefficient, coefficient);
+        groups[place].term = undefined;
+      } else insertAt(groups, place, { key, rest, coefficient, term: Q.isOne(scale) ? terms[i] : undefined });
+    }
+  }
+  return number;
 }
 
 /** Collects like terms. A number times a sum is multiplied out here, so that x − (x + 1) is −1. */
 export function add(...terms) {
-  let constantTerm = Q.ZERO;
-  const groups = new Map();
-  const gather = (term, scale) => {
-    spend();
-    const coefficient = scale === Q.ONE ? coefficientOf(term) : Q.mul(scale, coefficientOf(term));
-    const rest = withoutCoefficient(term);
-    if (rest === ONE) constantTerm = Q.add(constantTerm, coefficient);
-    else if (rest.kind === 'add') rest.args.forEach((inner) => gather(inner, coefficient));
-    else {
-      const group = groups.get(rest.key);
-      if (group)
-        groups.set(rest.key, {
-          key: rest.key,
-          rest,
-          coefficient: Q.add(group.coefficient, coefficient),
-          term: undefined,
-        });
-      else groups.set(rest.key, { key: rest.key, rest, coefficient, term: scale === Q.ONE ? term : undefined });
-    }
-  };
-  for (const term of terms) gather(term, Q.ONE);
-
-  const args = Q.isZero(constantTerm) ? [] : [num(constantTerm)];
-  for (const { rest, coefficient, term } of [...groups.values()].sort(byKey)) {
+  const groups = [];
+  const number = gatherTerms(groups, terms, Q.ONE);
+  const args = Q.isZero(number) ? [] : [num(number)];
+  for (let i = 0; i < groups.length; i++) {
+    const { rest, coefficient, term } = groups[i];
     if (!Q.isZero(coefficient)) args.push(term ?? withCoefficient(coefficient, factorsOf(rest)));
   }
-  return args.length > 1 ? branch('add', args) : (args[0] ?? ZERO);
+  return args.length > 1 ? branch('add', args) : args.length ? args[0] : ZERO;
+}
+
+/** 2ˣ·√2 stays as it is: a number's roots are kept apart from its other powers. */
+function placeOfLikePower(powers, factor) {
+  const base = baseOf(factor);
+  for (let i = 0; i < powers.length; i++) {
+    if (baseOf(powers[i]).key !== base.key) continue;
+    if (!isNum(base) || isNum(exponentOf(powers[i])) === isNum(exponentOf(factor))) return i;
+  }
+  return -1;
+}
+
+/** Merges each factor into `powers`, and returns the product of the numbers that come out. */
+function gatherFactors(powers, factors) {
+  let coefficient = Q.ONE;
+  spend(factors.length);
+  for (let i = 0; i < factors.length; i++) {
+    const factor = factors[i];
+    if (factor.kind === 'num') coefficient = Q.mul(coefficient, factor.value);
+    else if (factor.kind === 'mul') coefficient = Q.mul(coefficient, gatherFactors(powers, factor.args));
+    else {
+      const like = placeOfLikePower(powers, factor);
+      if (like < 0) insertAt(powers, placeOf(powers, factor.key), factor);
+      else {
+        const merged = pow(baseOf(factor), add(exponentOf(powers.splice(like, 1)[0]), exponentOf(factor)));
+        coefficient = Q.mul(coefficient, gatherFactors(powers, [merged]));
+      }
+    }
+  }
+  return coefficient;
 }
 
 /** Collects powers of the same base. */
 export function mul(...factors) {
-  let coefficient = Q.ONE;
-  const groups = new Map();
-  const gather = (factor) => {
-    spend();
-    if (factor.kind === 'num') coefficient = Q.mul(coefficient, factor.value);
-    else if (factor.kind === 'mul') factor.args.forEach(gather);
-    else {
-      // 2ˣ·√2 stays as it is: a number's roots are kept apart from its other powers.
-      const base = baseOf(factor);
-      const key = isNum(base) && !isNum(exponentOf(factor)) ? `${base.key}^` : base.key;
-      const earlier = groups.get(key);
-      if (!earlier) groups.set(key, factor);
-      else {
-        groups.delete(key);
-        gather(pow(base, add(exponentOf(earlier), exponentOf(factor))));
-      }
-    }
-  };
-  factors.forEach(gather);
-  return Q.isZero(coefficient) ? ZERO : withCoefficient(coefficient, [...groups.values()].sort(byKey));
+  if (factors.length === 2 && (isOne(factors[0]) || isOne(factors[1]))) {
+    spend(2);
+    return factors[isOne(factors[0]) ? 1 : 0];
+  }
+  const powers = [];
+  const coefficient = gatherFactors(powers, factors);
+  return Q.isZero(coefficient) ? ZERO : withCoefficient(coefficient, powers);
 }
 
 export const neg = (a) => (a.kind === 'add' ? add(mul(MINUS_ONE, a)) : mul(MINUS_ONE, a));
@@ -214,17 +255,23 @@ export const fn = (name, a) => simplerCall(name, a) ?? branch('fn', [a], name);
 
 /** The same kind of node over new children, normalized again. */
 export function rebuild(a, args) {
-  if (args.every((arg, i) => arg === a.args[i])) return a;
+  let kept = 0;
+  while (kept < args.length && args[kept] === a.args[kept]) kept++;
+  if (kept === args.length) return a;
   if (a.kind === 'add') return add(...args);
   if (a.kind === 'mul') return mul(...args);
   return a.kind === 'pow' ? pow(args[0], args[1]) : fn(a.name, args[0]);
 }
 
-export const mapArgs = (a, change) =>
-  rebuild(
-    a,
-    a.args.map((arg) => change(arg)),
-  );
+export function mapArgs(a, change) {
+  const { args } = a;
+  let changed;
+  for (let i = 0; i < args.length; i++) {
+    const arg = change(args[i]);
+    if (arg !== args[i]) (changed ??= args.slice())[i] = arg;
+  }
+  return changed ? rebuild(a, changed) : a;
+}
 
 /** Puts `replacement` for every occurrence of `target`, a symbol or any larger node. */
 export function substitute(a, target, replacement) {
@@ -234,7 +281,8 @@ export function substitute(a, target, replacement) {
 
 /** Splits a product into [the factors without `x`, the factors with it]. */
 export function splitConstant(a, x) {
-  const factors = factorsOf(a);
+  if (a.kind !== 'mul') return contains(a, x) ? [ONE, a] : [a, ONE];
+  const factors = a.args;
   return [
     mul(...factors.filter((factor) => !contains(factor, x))),
     mul(...factors.filter((factor) => contains(factor, x))),

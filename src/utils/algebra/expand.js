@@ -4,7 +4,8 @@ import * as C from './canonical.js';
 
 const isSumPower = (a) =>
   a.kind === 'pow' && a.args[0].kind === 'add' && C.isInteger(a.args[1]) && Q.sign(a.args[1].value) > 0;
-const hasBrackets = (a) => C.factorsOf(a).some((factor) => factor.kind === 'add' || isSumPower(factor));
+const isBracket = (a) => a.kind === 'add' || isSumPower(a);
+const hasBrackets = (a) => (a.kind === 'mul' ? a.args.some(isBracket) : isBracket(a));
 
 function multiplyOut(a, b) {
   const products = [];

@@ -15,32 +15,39 @@ export function splitFraction(a) {
   ];
 }
 
-/** A term's factors by key, each as a base to a rational power. e^(2x) counts as (eˣ)². */
-function powersOf(term) {
-  const powers = new Map();
-  for (const factor of C.factorsOf(term)) {
-    if (C.isNum(factor)) continue;
-    const exponent = C.exponentOf(factor);
-    const base = C.pow(C.baseOf(factor), C.withoutCoefficient(exponent));
-    powers.set(base.key, { base, exponent: C.coefficientOf(exponent) });
-  }
+/** Each base in the terms, with its lowest rational power in any of them. e^(2x) counts as (eˣ)². */
+function lowestPowers(terms) {
+  const lowest = new Map();
+  terms.forEach((term) =>
+    C.factorsOf(term).forEach((factor) => {
+      if (C.isNum(factor)) return;
+      const base = C.pow(C.baseOf(factor), C.withoutCoefficient(C.exponentOf(factor)));
+      const exponent = C.coefficientOf(C.exponentOf(factor));
+      const known = lowest.get(base.key);
+      if (!known) lowest.set(base.key, { base, exponent, terms: 1 });
+      else {
+        known.terms++;
+        if (Q.compare(exponent, known.exponent) < 0) known.exponent = exponent;
+      }
+    }),
+  );
+  const powers = [];
+  // A term without the base has it to the power 0.
+  lowest.forEach(({ base, exponent, terms: count }) => {
+    if (count === terms.length || Q.sign(exponent) < 0) powers.push(C.pow(base, C.num(exponent)));
+  });
   return powers;
 }
 
 /** A sum as [common, rest]: each base to its lowest power in any term, so `rest` has no denominators. */
 export function splitCommonFactor(sum) {
   const terms = C.termsOf(sum);
-  const powers = terms.map(powersOf);
-  const bases = new Map(powers.flatMap((term) => [...term].map(([key, { base }]) => [key, base])));
-  const lowest = (key) =>
-    powers.map((term) => term.get(key)?.exponent ?? Q.ZERO).reduce((a, b) => (Q.compare(a, b) < 0 ? a : b));
   const size = terms.map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
   if (Q.isZero(size)) return [C.ONE, sum];
-  const common = C.mul(
-    C.num(terms.every(C.looksNegative) ? Q.neg(size) : size),
-    ...[...bases].map(([key, base]) => C.pow(base, C.num(lowest(key)))),
-  );
-  return [common, C.add(...terms.map((term) => C.div(term, common)))];
+  const common = C.mul(C.num(terms.every(C.looksNegative) ? Q.neg(size) : size), ...lowestPowers(terms));
+  if (C.isOne(common)) return [common, sum];
+  const inverse = C.pow(common, C.MINUS_ONE);
+  return [common, C.add(...terms.map((term) => C.mul(term, inverse)))];
 }
 
 /** One fraction over the lowest common denominator, common factors taken out, nothing expanded. Functions and roots keep their insides. */

@@ -1,31 +1,50 @@
 // The canonical tree's nodes and the questions asked of them. canonical.js builds them in normal form.
 // A node is {kind, args, key, name, value}; two nodes are equal exactly when their keys are.
+// It also remembers whether it `hasLetters`, and a product keeps its `rest` once withoutCoefficient has built that.
 import { OUT_OF_BUDGET, spend } from '../number/budget.js';
 import * as Q from '../number/rational.js';
 import { CONSTANT_VALUES, FUNCTIONS, realPower } from '../expr/functions.js';
 
 const NO_ARGS = [];
 const MAX_KEY_LENGTH = 40000;
+const SHARED_WHOLES = 64;
 
-const leaf = (kind, key, name, value) => ({ kind, args: NO_ARGS, key, name, value });
+const node = (kind, args, key, name, value, hasLetters) => ({
+  kind,
+  args,
+  key,
+  name,
+  value,
+  hasLetters,
+  rest: undefined,
+});
 
 /** Builds a node as it is given. Only the constructors in this folder should. */
 export function branch(kind, args, name) {
-  let key = `${name ?? kind[0]}(${args[0].key}`;
-  for (let i = 1; i < args.length; i++) key += `,${args[i].key}`;
+  let key = (name ?? kind[0]) + '(' + args[0].key;
+  let { hasLetters } = args[0];
+  for (let i = 1; i < args.length; i++) {
+    key += ',' + args[i].key;
+    hasLetters ||= args[i].hasLetters;
+  }
   if (key.length > MAX_KEY_LENGTH) throw OUT_OF_BUDGET;
   spend(1 + key.length / 64);
-  return { kind, args, key: `${key})`, name, value: undefined };
+  return node(kind, args, key + ')', name, undefined, hasLetters);
 }
+
+const number = (exact) => node('num', NO_ARGS, Q.toText(exact), undefined, exact, false);
+// Each small whole number is one node, so 0 and 1 are known by identity.
+const WHOLES = Array.from({ length: 2 * SHARED_WHOLES + 1 }, (_, i) => number(Q.of(i - SHARED_WHOLES)));
 
 /** From a whole double or a fraction. */
 export function num(value) {
   const exact = typeof value === 'number' ? Q.of(value) : value;
-  return leaf('num', Q.toText(exact), undefined, exact);
+  const isShared = exact.d === 1 && exact.n >= -SHARED_WHOLES && exact.n <= SHARED_WHOLES;
+  return isShared ? WHOLES[exact.n + SHARED_WHOLES] : number(exact);
 }
 export const ratio = (n, d) => num(Q.of(n, d));
-export const sym = (name) => leaf('sym', `$${name}$`, name, undefined);
-export const constant = (name) => leaf('const', `#${name}`, name, undefined);
+export const sym = (name) => node('sym', NO_ARGS, '$' + name + '$', name, undefined, true);
+export const constant = (name) => node('const', NO_ARGS, '#' + name, name, undefined, false);
 
 export const ZERO = num(0);
 export const ONE = num(1);
@@ -38,15 +57,26 @@ export const I = constant('i');
 
 export const equals = (a, b) => a.key === b.key;
 export const isNum = (a) => a.kind === 'num';
-export const isZero = (a) => a.key === '0';
-export const isOne = (a) => a.key === '1';
+export const isZero = (a) => a === ZERO;
+export const isOne = (a) => a === ONE;
 export const isInteger = (a) => a.kind === 'num' && Q.isInteger(a.value);
 export const isFn = (a, name) => a.kind === 'fn' && a.name === name;
-export const isConstant = (a) => !a.key.includes('$');
+export const isConstant = (a) => !a.hasLetters;
+
 /** Whether `part`, a symbol or any larger node, occurs in `a`. */
-export const contains = (a, part) =>
-  part.kind === 'sym' ? a.key.includes(part.key) : a.key === part.key || a.args.some((arg) => contains(arg, part));
-export const size = (a) => a.args.reduce((count, arg) => count + size(arg), 1);
+export function contains(a, part) {
+  if (part.hasLetters && !a.hasLetters) return false;
+  if (part.kind === 'sym') return a.key.includes(part.key);
+  if (a.key.length <= part.key.length) return a.key === part.key;
+  for (let i = 0; i < a.args.length; i++) if (contains(a.args[i], part)) return true;
+  return false;
+}
+
+export function size({ args }) {
+  let count = 1;
+  for (let i = 0; i < args.length; i++) count += size(args[i]);
+  return count;
+}
 
 export const termsOf = (a) => (a.kind === 'add' ? a.args : [a]);
 export const factorsOf = (a) => (a.kind === 'mul' ? a.args : [a]);
@@ -55,33 +85,32 @@ export const exponentOf = (a) => (a.kind === 'pow' ? a.args[1] : ONE);
 /** The fraction in front of a term. */
 export const coefficientOf = (a) =>
   a.kind === 'num' ? a.value : a.kind === 'mul' && isNum(a.args[0]) ? a.args[0].value : Q.ONE;
-export const looksNegative = (a) => Q.sign(coefficientOf(a)) < 0;
+export const looksNegative = (a) => coefficientOf(a).n < 0;
 
 /** A term without the fraction in front. */
 export function withoutCoefficient(a) {
   if (a.kind === 'num') return ONE;
   if (a.kind !== 'mul' || !isNum(a.args[0])) return a;
-  return a.args.length === 2 ? a.args[1] : branch('mul', a.args.slice(1));
+  return a.args.length === 2 ? a.args[1] : (a.rest ??= branch('mul', a.args.slice(1)));
 }
 
 /** The value as a double, with `values` by letter; NaN where it is undefined or a letter is missing. */
-export function toNumber(a, values = {}) {
-  const part = (i) => toNumber(a.args[i], values);
+export function toNumber(a, values) {
   switch (a.kind) {
     case 'num':
       return Q.toNumber(a.value);
     case 'const':
       return CONSTANT_VALUES[a.name] ?? NaN;
     case 'sym':
-      return values[a.name] ?? NaN;
+      return values?.[a.name] ?? NaN;
     case 'add':
-      return a.args.reduce((total, _, i) => total + part(i), 0);
+      return a.args.reduce((total, term) => total + toNumber(term, values), 0);
     case 'mul':
-      return a.args.reduce((product, _, i) => product * part(i), 1);
+      return a.args.reduce((product, factor) => product * toNumber(factor, values), 1);
     case 'pow':
-      return realPower(part(0), part(1));
+      return realPower(toNumber(a.args[0], values), toNumber(a.args[1], values));
     default:
-      return FUNCTIONS[a.name].value(part(0));
+      return FUNCTIONS[a.name].value(toNumber(a.args[0], values));
   }
 }
 
@@ -103,9 +132,9 @@ export function isNonNegative(a) {
   if (isConstant(a)) return constantSign(a) >= 0;
   if (a.kind === 'fn') return NEVER_NEGATIVE.has(a.name);
   if (a.kind !== 'pow') return a.kind !== 'sym' && a.args.every(isNonNegative);
-  const [base, exponent] = a.args;
+  const exponent = a.args[1];
   return (
     (isNum(exponent) && (Q.hasEvenNumerator(exponent.value) || Q.hasEvenDenominator(exponent.value))) ||
-    isNonNegative(base)
+    isNonNegative(a.args[0])
   );
 }

@@ -29,7 +29,9 @@ export function mul(p, q) {
   if (!p.length || !q.length) return [];
   spend(p.length * q.length);
   const product = new Array(p.length + q.length - 1).fill(Q.ZERO);
-  p.forEach((a, i) => q.forEach((b, j) => (product[i + j] = Q.add(product[i + j], Q.mul(a, b)))));
+  for (let i = 0; i < p.length; i++) {
+    for (let j = 0; j < q.length; j++) product[i + j] = Q.add(product[i + j], Q.mul(p[i], q[j]));
+  }
   return product;
 }
 
@@ -41,12 +43,12 @@ export function pow(p, exponent) {
 
 /** Long division: {quotient, remainder}. */
 export function divide(p, divisor) {
-  const remainder = [...p];
+  const remainder = p.slice();
   const quotient = new Array(Math.max(0, p.length - degree(divisor))).fill(Q.ZERO);
   for (let i = quotient.length - 1; i >= 0; i--) {
     spend(divisor.length);
     quotient[i] = Q.div(remainder[i + degree(divisor)], leading(divisor));
-    divisor.forEach((coefficient, j) => (remainder[i + j] = Q.sub(remainder[i + j], Q.mul(quotient[i], coefficient))));
+    for (let j = 0; j < divisor.length; j++) remainder[i + j] = Q.sub(remainder[i + j], Q.mul(quotient[i], divisor[j]));
   }
   return { quotient, remainder: trim(remainder) };
 }
@@ -96,4 +98,8 @@ export function fromCanonical(a, x) {
 
 /** `x` may be any canonical node. */
 export const toCanonical = (p, x) =>
-  C.add(...p.map((coefficient, i) => (i === 0 ? C.num(coefficient) : C.mul(C.num(coefficient), C.pow(x, C.num(i))))));
+  C.add(
+    ...p.map((coefficient, i) =>
+      i === 0 || Q.isZero(coefficient) ? C.num(coefficient) : C.mul(C.num(coefficient), C.pow(x, C.num(i))),
+    ),
+  );

@@ -13,7 +13,7 @@ function wholeLogarithm(tree) {
 
 /** From a written expression to the canonical tree. Throws UNDEFINED where it has no value, as for 1/0. */
 export function toCanonical(tree) {
-  const [a, b] = tree.args;
+  const { args } = tree;
   switch (tree.type) {
     case 'num':
       return C.num(tree.value);
@@ -26,18 +26,18 @@ export function toCanonical(tree) {
     case 'const':
       return C.constant(tree.name);
     case 'neg':
-      return C.neg(toCanonical(a));
+      return C.neg(toCanonical(args[0]));
     case 'add':
-      return C.add(...tree.args.map(toCanonical));
+      return C.add(...args.map(toCanonical));
     case 'mul':
-      return C.mul(...tree.args.map(toCanonical));
+      return C.mul(...args.map(toCanonical));
     case 'div':
-      return C.div(toCanonical(a), toCanonical(b));
+      return C.div(toCanonical(args[0]), toCanonical(args[1]));
     case 'pow':
-      return C.pow(toCanonical(a), toCanonical(b));
+      return C.pow(toCanonical(args[0]), toCanonical(args[1]));
     case 'fn': {
       const { definition } = FUNCTIONS[tree.name];
-      return definition ? toCanonical(definition(a)) : C.fn(tree.name, toCanonical(a));
+      return definition ? toCanonical(definition(args[0])) : C.fn(tree.name, toCanonical(args[0]));
     }
     case 'logBase':
       return wholeLogarithm(tree) ?? toCanonical(lower(tree));

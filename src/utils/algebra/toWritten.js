@@ -7,7 +7,10 @@ import * as C from './canonical.js';
 
 // sin x cos x, but sec x tan x and csc x cot x.
 const FUNCTION_ORDER = ['sin', 'cos', 'sec', 'csc', 'sinh', 'cosh', 'sech', 'csch', ...Object.keys(FUNCTIONS)];
-const ROOT_NAMES = { '1/2': 'sqrt', '1/3': 'cbrt' };
+const ROOT_NAMES = new Map([
+  ['1/2', 'sqrt'],
+  ['1/3', 'cbrt'],
+]);
 
 const isSurd = (a) => a.kind === 'pow' && C.isNum(a.args[0]) && C.isNum(a.args[1]);
 const isBelowBar = (a) =>
@@ -26,7 +29,24 @@ function factorRank(a) {
   return C.isInteger(C.exponentOf(a)) ? 3 : 5;
 }
 
+/** A stable sort in place. On a handful of items it is several times faster than the built-in one. */
+function sorted(items, compare) {
+  if (items.length > 8) return items.sort(compare);
+  for (let i = 1; i < items.length; i++) {
+    const item = items[i];
+    let place = i;
+    for (; place > 0 && compare(item, items[place - 1]) < 0; place--) items[place] = items[place - 1];
+    items[place] = item;
+  }
+  return items;
+}
+
+const byKey = (a, b) => (a.key < b.key ? -1 : 1);
+const byFactorRank = (a, b) => factorRank(a) - factorRank(b) || byKey(a, b);
+const byTermRank = (a, b) => a.last - b.last || b.degree - a.degree || b.calls - a.calls || a.place - b.place;
+
 function degreeOf(a) {
+  if (C.isConstant(a)) return 0;
   if (a.kind === 'sym') return 1;
   if (a.kind === 'add') return Math.max(...a.args.map(degreeOf));
   if (a.kind === 'mul') return a.args.reduce((degree, factor) => degree + degreeOf(factor), 0);
@@ -34,16 +54,16 @@ function degreeOf(a) {
   return 0;
 }
 
-function functionDegree(term) {
-  const calls = C.factorsOf(term).filter((factor) => C.baseOf(factor).kind === 'fn');
-  return calls.reduce((degree, factor) => degree + (C.toNumber(C.exponentOf(factor)) || 0), 0);
+function functionDegree(a) {
+  if (a.kind === 'mul') return a.args.reduce((degree, factor) => degree + functionDegree(factor), 0);
+  return C.baseOf(a).kind === 'fn' ? C.toNumber(C.exponentOf(a)) || 0 : 0;
 }
 
 /** Highest power first and the constant last, but 3 + √2, 1 + 2i, and 1 − x² sooner than −x² + 1. */
 export function orderTerms(sum) {
   if (C.isConstant(sum)) {
     const rank = (term) => (C.contains(term, C.I) ? 2 : C.looksNegative(term) && !sum.key.includes('#i') ? 1 : 0);
-    return [...sum.args].sort((a, b) => rank(a) - rank(b) || (a.key < b.key ? -1 : 1));
+    return sorted(sum.args.slice(), (a, b) => rank(a) - rank(b) || byKey(a, b));
   }
   const isPolynomialPart = (term) => C.isConstant(term) && sum.args.some((other) => degreeOf(other) < 0);
   const ranked = sum.args.map((term, place) => ({
@@ -53,15 +73,13 @@ export function orderTerms(sum) {
     degree: degreeOf(term),
     calls: functionDegree(term),
   }));
-  const terms = ranked
-    .sort((a, b) => a.last - b.last || b.degree - a.degree || b.calls - a.calls || a.place - b.place)
-    .map(({ term }) => term);
+  const terms = sorted(ranked, byTermRank).map(({ term }) => term);
   return terms.length === 2 && C.looksNegative(terms[0]) && !C.looksNegative(terms[1]) ? [terms[1], terms[0]] : terms;
 }
 
 function power(base, exponent) {
   if (C.isOne(exponent)) return base;
-  const root = base.name !== 'e' && ROOT_NAMES[exponent.key];
+  const root = base.name !== 'e' && ROOT_NAMES.get(exponent.key);
   return root ? W.fn(root, base) : W.pow(base, toWritten(exponent));
 }
 
@@ -81,30 +99,33 @@ function mergedSurds(surds) {
   return [...radicands.values()].map(({ radicand, exponent }) => power(W.num(radicand), exponent));
 }
 
+/** `whole` is a positive whole double or BigInt. */
 function product(whole, factors) {
-  const others = factors
-    .filter((factor) => !isSurd(factor))
-    .sort((a, b) => factorRank(a) - factorRank(b) || (a.key < b.key ? -1 : 1));
-  const parts = [...mergedSurds(factors.filter(isSurd)), ...others.map(toWrittenFactor)];
-  return W.mul(...(Q.isOne(whole) && parts.length ? parts : [W.num(whole), ...parts]));
+  const parts = whole === 1 || whole === 1n ? [] : [W.literal(Q.of(whole))];
+  sorted(factors, byFactorRank);
+  let surds = 0;
+  while (surds < factors.length && isSurd(factors[surds])) surds++;
+  if (surds) parts.push(...mergedSurds(factors.slice(0, surds)));
+  for (let i = surds; i < factors.length; i++) parts.push(toWrittenFactor(factors[i]));
+  return parts.length === 1 ? parts[0] : parts.length ? W.mul(...parts) : W.num(1);
 }
 
 function toWrittenFactor(factor) {
   if (factor.kind !== 'pow') return toWritten(factor);
-  const [base, exponent] = factor.args;
-  return power(toWritten(base), isBelowBar(factor) ? C.neg(exponent) : exponent);
+  const exponent = factor.args[1];
+  return power(toWritten(factor.args[0]), isBelowBar(factor) ? C.neg(exponent) : exponent);
 }
 
 function term(a) {
-  const coefficient = C.coefficientOf(a);
-  const factors = C.factorsOf(a).filter((factor) => !C.isNum(factor));
-  const below = factors.filter(isBelowBar);
-  const top = product(
-    Q.abs(Q.numerator(coefficient)),
-    factors.filter((factor) => !isBelowBar(factor)),
-  );
-  const size = below.length || !Q.isInteger(coefficient) ? W.div(top, product(Q.denominator(coefficient), below)) : top;
-  return Q.sign(coefficient) < 0 ? W.neg(size) : size;
+  const { n, d } = C.coefficientOf(a);
+  const factors = C.factorsOf(a);
+  const above = [];
+  const below = [];
+  for (let i = C.isNum(factors[0]) ? 1 : 0; i < factors.length; i++)
+    (isBelowBar(factors[i]) ? below : above).push(factors[i]);
+  const top = product(n < 0 ? -n : n, above);
+  const size = below.length || d > 1 ? W.div(top, product(d, below)) : top;
+  return n < 0 ? W.neg(size) : size;
 }
 
 export function toWritten(a) {

@@ -2,51 +2,60 @@
 import * as Q from '../number/rational.js';
 import { CONSTANT_VALUES, FUNCTIONS, realPower } from './functions.js';
 import { lower } from './lower.js';
-import { mentions } from './traverse.js';
 
 export const roundedValue = ({ value, scale }) => (typeof value === 'number' ? value : Q.toNumber(value)) * 10 ** scale;
 
-const always = (value) => () => value;
-const plus = (f, g) => (x) => f(x) + g(x);
-const product = (f, g) => (x) => f(x) * g(x);
+// A part without the variable is worked out at once, so a compiled part is a double or a function.
+const asFunction = (part) => (typeof part === 'number' ? () => part : part);
+const identity = (x) => x;
 
-function closure(tree, variable) {
-  const lowered = lower(tree);
-  if (lowered) return compile(lowered, variable);
-  const parts = tree.args.map((arg) => compile(arg, variable));
-  const [f, g] = parts;
-  switch (tree.type) {
+const OPERATIONS = {
+  add: (f, g) => (x) => f(x) + g(x),
+  mul: (f, g) => (x) => f(x) * g(x),
+  div: (f, g) => (x) => f(x) / (g(x) || NaN),
+  pow: (f, g) => (x) => realPower(f(x), g(x)),
+};
+const negative = (value) => -value;
+const applied = (outer, f) => (typeof f === 'number' ? outer(f) : (x) => outer(f(x)));
+
+function combined(operation, args, variable) {
+  let left = compilePart(args[0], variable);
+  for (let i = 1; i < args.length; i++) {
+    const right = compilePart(args[i], variable);
+    const f = operation(asFunction(left), asFunction(right));
+    left = typeof left === 'number' && typeof right === 'number' ? f(NaN) : f;
+  }
+  return left;
+}
+
+function compilePart(tree, variable) {
+  const { type, args } = tree;
+  switch (type) {
     case 'num':
-      return always(Q.toNumber(tree.value));
-    case 'rounded':
-      return always(roundedValue(tree));
-    case 'const':
-      return always(CONSTANT_VALUES[tree.name] ?? NaN);
+      return Q.toNumber(tree.value);
     case 'sym':
-      return tree.name === variable ? (x) => x : always(NaN);
-    case 'neg':
-      return (x) => -f(x);
+      return tree.name === variable ? identity : NaN;
     case 'add':
-      return parts.reduce(plus);
     case 'mul':
-      return parts.reduce(product);
     case 'div':
-      return (x) => f(x) / (g(x) || NaN);
     case 'pow':
-      return (x) => realPower(f(x), g(x));
-    case 'fn': {
-      const { value } = FUNCTIONS[tree.name];
-      return (x) => value(f(x));
+      return combined(OPERATIONS[type], args, variable);
+    case 'neg':
+      return applied(negative, compilePart(args[0], variable));
+    case 'fn':
+      return applied(FUNCTIONS[tree.name].value, compilePart(args[0], variable));
+    case 'const':
+      return CONSTANT_VALUES[tree.name] ?? NaN;
+    case 'rounded':
+      return roundedValue(tree);
+    default: {
+      const lowered = lower(tree);
+      return lowered ? compilePart(lowered, variable) : NaN;
     }
-    default:
-      return always(NaN);
   }
 }
 
 /** The function gives NaN wherever the expression as written is undefined, so x/x keeps its hole. */
-export function compile(tree, variable) {
-  const f = closure(tree, variable);
-  return tree.args.length === 0 || mentions(tree, variable) ? f : always(f(NaN));
-}
+export const compile = (tree, variable) => asFunction(compilePart(tree, variable));
 
-export const evaluateConstant = (tree) => closure(tree, undefined)(NaN);
+export const evaluateConstant = (tree) => compilePart(tree, undefined);

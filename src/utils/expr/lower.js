@@ -3,18 +3,18 @@ import { plugIn } from './traverse.js';
 
 /** Notation that is shorthand for plainer arithmetic, so each evaluator needs only the core node types. */
 export function lower(tree) {
-  const [a, b, c] = tree.args;
+  const { args } = tree;
   switch (tree.type) {
     case 'group':
-      return a;
+      return args[0];
     case 'degrees':
-      return div(mul(a, PI), num(180));
+      return div(mul(args[0], PI), num(180));
     case 'percent':
-      return div(a, num(100));
+      return div(args[0], num(100));
     case 'logBase':
-      return div(fn('ln', a), fn('ln', b));
+      return div(fn('ln', args[0]), fn('ln', args[1]));
     case 'evaluated':
-      return sub(plugIn(a, tree.variable, c), plugIn(a, tree.variable, b));
+      return sub(plugIn(args[0], tree.variable, args[2]), plugIn(args[0], tree.variable, args[1]));
     default:
       return undefined;
   }

@@ -17,6 +17,7 @@ function ungrouped(whole) {
  * unless it can only be grouping. What reads both ways is thousands in a `whole` field, and elsewhere an error.
  */
 export function readNumeral(text, position, { locale, whole = false } = {}) {
+  if (/^\d+$/.test(text)) return text;
   const [, head, mark, tail] = /^(.*)([.,٫])(\d*)$/.exec(text) ?? [];
   const asThousands = mark === DECIMAL_SEPARATOR ? undefined : ungrouped(text);
   const wholePart = mark === undefined || head.includes(mark) ? undefined : ungrouped(head);

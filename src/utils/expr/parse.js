@@ -2,7 +2,7 @@
 import * as Q from '../number/rational.js';
 import { FUNCTIONS } from './functions.js';
 import { InputError, msg } from './message.js';
-import { tokenize, visibleText } from './tokenize.js';
+import { tokenize, visibleText, withoutInvisible } from './tokenize.js';
 import { sameTree, ungroup } from './traverse.js';
 import * as W from './written.js';
 
@@ -17,8 +17,9 @@ function parseTokens(tokens, text, options) {
   let openBars = 0;
   let variable;
 
-  const peek = (ahead = 0) => tokens[Math.min(index + ahead, tokens.length - 1)];
-  const accept = (kind) => (peek().kind === kind ? tokens[index++] : undefined);
+  const end = tokens[tokens.length - 1];
+  const peek = (ahead = 0) => (index + ahead < tokens.length ? tokens[index + ahead] : end);
+  const accept = (kind) => (tokens[index].kind === kind ? tokens[index++] : undefined);
   function fail(key, token, params) {
     throw new InputError(
       msg(key, { text: text.substr(token.position, token.length), ...params }),
@@ -93,7 +94,8 @@ function parseTokens(tokens, text, options) {
 
   /** 2 1/2 and 2½, but not in 1/2 3/4 or x^2 1/2. */
   function mixedNumber(whole) {
-    if (!whole.isWhole || ['/', '^'].includes(tokens[index - 2]?.kind)) return undefined;
+    if (!whole.isWhole || !['fraction', 'number'].includes(peek().kind)) return undefined;
+    if (['/', '^'].includes(tokens[index - 2]?.kind)) return undefined;
     if (peek().kind === 'fraction') return W.group(W.add(whole.tree, tokens[index++].tree));
     const [top, slash, bottom] = [peek(), peek(1), peek(2)];
     if (!top.isWhole || slash.kind !== '/' || !bottom.isWhole || Q.compare(top.tree.value, bottom.tree.value) >= 0)
@@ -187,12 +189,13 @@ export function parse(typed, options = {}) {
       typed.length - MAX_EXPRESSION_LENGTH,
     );
   }
-  const { text, origins } = visibleText(typed);
-  const [head = ''] = options.equation || options.constant ? [] : (FUNCTION_HEAD.exec(text) ?? []);
+  const text = withoutInvisible(typed);
+  const head = options.equation || options.constant ? undefined : FUNCTION_HEAD.exec(text);
+  const body = head ? text.slice(head[0].length).padStart(text.length) : text;
   try {
-    return parseTokens(tokenize(text.slice(head.length).padStart(text.length), options), text, options);
+    return parseTokens(tokenize(body, options), text, options);
   } catch (error) {
-    if (error instanceof InputError) error.position = origins[error.position] ?? typed.length;
+    if (error instanceof InputError) error.position = visibleText(typed).origins[error.position] ?? typed.length;
     throw error;
   }
 }

@@ -1,36 +1,56 @@
-// Walking and rewriting written trees.
+// Walking and rewriting written trees. Every solver leans on these, so they loop by index and build no closures.
 import * as Q from '../number/rational.js';
+import { withArgs } from './written.js';
 
-/** Returns the same node where no child changes, so untouched parts keep their identity. */
-export function mapArgs(tree, change) {
-  if (tree.args.length === 0) return tree;
-  const args = tree.args.map(change);
-  return args.every((arg, i) => arg === tree.args[i]) ? tree : { ...tree, args };
+/**
+ * Calls `change(arg, context)` for each child. Returns the same node where no child changes,
+ * so untouched parts keep their identity.
+ */
+export function mapArgs(tree, change, context) {
+  const { args } = tree;
+  let changed;
+  for (let i = 0; i < args.length; i++) {
+    const arg = change(args[i], context);
+    if (arg !== args[i]) (changed ??= args.slice())[i] = arg;
+  }
+  return changed ? withArgs(tree, changed) : tree;
 }
 
 /** Top down: where `replacementOf` returns a tree, that takes the node's place. */
-export const rewrite = (tree, replacementOf) =>
-  replacementOf(tree) ?? mapArgs(tree, (arg) => rewrite(arg, replacementOf));
+export const rewrite = (tree, replacementOf) => replacementOf(tree) ?? mapArgs(tree, rewrite, replacementOf);
 
 export const replace = (tree, target, replacement) =>
   rewrite(tree, (node) => (node === target ? replacement : undefined));
 
-export const plugIn = (tree, variable, value) =>
-  rewrite(tree, (node) => (node.type === 'sym' && node.name === variable ? value : undefined));
+const isLetter = (node, name) => node.type === 'sym' && node.name === name;
 
-export const some = (tree, test) => test(tree) || tree.args.some((arg) => some(arg, test));
+export const plugIn = (tree, variable, value) =>
+  rewrite(tree, (node) => (isLetter(node, variable) ? value : undefined));
+
+/** Asks `test(node, context)` of each node until one passes. */
+export function some(tree, test, context) {
+  if (test(tree, context)) return true;
+  const { args } = tree;
+  for (let i = 0; i < args.length; i++) if (some(args[i], test, context)) return true;
+  return false;
+}
 
 export function collect(tree, test, found = []) {
   if (test(tree)) found.push(tree);
-  for (const arg of tree.args) collect(arg, test, found);
+  const { args } = tree;
+  for (let i = 0; i < args.length; i++) collect(args[i], test, found);
   return found;
 }
 
-export const mentions = (tree, variable) => some(tree, (node) => node.type === 'sym' && node.name === variable);
+export const mentions = (tree, variable) => some(tree, isLetter, variable);
 
 export const ungroup = (tree) => (tree.type === 'group' ? ungroup(tree.args[0]) : tree);
 
-export const countNodes = (tree) => tree.args.reduce((count, arg) => count + countNodes(arg), 1);
+export function countNodes({ args }) {
+  let count = 1;
+  for (let i = 0; i < args.length; i++) count += countNodes(args[i]);
+  return count;
+}
 
 export function rowsOf({ args, columns }) {
   return Array.from({ length: args.length / columns }, (_, row) => args.slice(row * columns, (row + 1) * columns));
@@ -53,7 +73,8 @@ export const sameHead = (a, b) =>
 export function sameTree(first, second) {
   const a = ungroup(first);
   const b = ungroup(second);
-  return (
-    a === b || (sameHead(a, b) && a.args.length === b.args.length && a.args.every((arg, i) => sameTree(arg, b.args[i])))
-  );
+  if (a === b) return true;
+  if (a.type !== b.type || a.args.length !== b.args.length) return false;
+  for (let i = 0; i < a.args.length; i++) if (!sameTree(a.args[i], b.args[i])) return false;
+  return sameHead(a, b);
 }

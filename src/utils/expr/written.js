@@ -5,34 +5,38 @@ import { terminatingDecimal } from '../number/rounding.js';
 
 const NO_ARGS = [];
 
+// The common nodes share one shape, which keeps property reads fast in every walk of a tree.
+const node = (type, args, name, value, text) => ({ type, args, name, value, text });
+const inVariable = (type, args, variable, order) => ({ type, args, variable, order });
+
 /** A non-negative whole number or, with `text`, a decimal as it was typed. */
-export const literal = (value, text) => ({ type: 'num', args: NO_ARGS, value, text });
-export const sym = (name) => ({ type: 'sym', args: NO_ARGS, name });
-export const constant = (name) => ({ type: 'const', args: NO_ARGS, name });
+export const literal = (value, text) => node('num', NO_ARGS, undefined, value, text);
+export const sym = (name) => node('sym', NO_ARGS, name);
+export const constant = (name) => node('const', NO_ARGS, name);
 export const PI = constant('pi');
 export const E = constant('e');
 export const I = constant('i');
 export const INFINITY = constant('inf');
 export const ELLIPSIS = constant('ellipsis');
 
-export const neg = (a) => ({ type: 'neg', args: [a] });
-export const plusMinus = (a) => ({ type: 'pm', args: [a] });
+export const neg = (a) => node('neg', [a]);
+export const plusMinus = (a) => node('pm', [a]);
 /** A `neg` or `pm` term shows as subtraction or ±. */
-export const add = (...terms) => (terms.length === 1 ? terms[0] : { type: 'add', args: terms });
-export const sub = (a, b) => add(a, neg(b));
-export const mul = (...factors) => (factors.length === 1 ? factors[0] : { type: 'mul', args: factors });
+export const add = (...terms) => (terms.length === 1 ? terms[0] : node('add', terms));
+export const sub = (a, b) => node('add', [a, neg(b)]);
+export const mul = (...factors) => (factors.length === 1 ? factors[0] : node('mul', factors));
 /** A product with a dot between all its factors. */
 export const times = (...factors) => (factors.length === 1 ? factors[0] : { type: 'mul', args: factors, dotted: true });
-export const div = (a, b) => ({ type: 'div', args: [a, b] });
-export const pow = (base, exponent) => ({ type: 'pow', args: [base, exponent] });
-export const fn = (name, a) => ({ type: 'fn', args: [a], name });
+export const div = (a, b) => node('div', [a, b]);
+export const pow = (base, exponent) => node('pow', [base, exponent]);
+export const fn = (name, a) => node('fn', [a], name);
 export const sqrt = (a) => fn('sqrt', a);
 export const abs = (a) => fn('abs', a);
-export const logBase = (a, base) => ({ type: 'logBase', args: [a, base] });
-export const group = (a) => ({ type: 'group', args: [a] });
-export const degrees = (a) => ({ type: 'degrees', args: [a] });
-export const percent = (a) => ({ type: 'percent', args: [a] });
-export const factorial = (a) => ({ type: 'factorial', args: [a] });
+export const logBase = (a, base) => node('logBase', [a, base]);
+export const group = (a) => node('group', [a]);
+export const degrees = (a) => node('degrees', [a]);
+export const percent = (a) => node('percent', [a]);
+export const factorial = (a) => node('factorial', [a]);
 
 /** An exact number, from a whole double or a fraction: 3, −3, 3/4. */
 export function num(value) {
@@ -68,32 +72,29 @@ export const relation = (...parts) => ({
 });
 export const eq = (...sides) => ({ type: 'relation', args: sides, ops: sides.slice(1).map(() => '=') });
 /** Items side by side, such as x = 1, x = 2. Maths holds no words, so "or" belongs in the step's sentence. */
-export const list = (...items) => (items.length === 1 ? items[0] : { type: 'list', args: items });
+export const list = (...items) => (items.length === 1 ? items[0] : node('list', items));
 /** Items one below the other. */
-export const lines = (...items) => (items.length === 1 ? items[0] : { type: 'lines', args: items });
-export const tuple = (...items) => ({ type: 'tuple', args: items });
-export const subscript = (base, index) => ({ type: 'subscript', args: [base, index] });
-export const overline = (a) => ({ type: 'overline', args: [a] });
+export const lines = (...items) => (items.length === 1 ? items[0] : node('lines', items));
+export const tuple = (...items) => node('tuple', items);
+export const subscript = (base, index) => node('subscript', [base, index]);
+export const overline = (a) => node('overline', [a]);
 /** f(x), P(X = k), det(A). */
-export const apply = (name, ...inputs) => ({ type: 'apply', args: [name, ...inputs] });
+export const apply = (name, ...inputs) => node('apply', [name, ...inputs]);
 /** d/dx [f] */
-export const derivative = (f, variable, order = 1) => ({ type: 'derivative', args: [f], variable, order });
+export const derivative = (f, variable, order = 1) => inVariable('derivative', [f], variable, order);
 /** (f)′ */
-export const prime = (f, variable, order = 1) => ({ type: 'prime', args: [f], variable, order });
+export const prime = (f, variable, order = 1) => inVariable('prime', [f], variable, order);
 /** dx */
-export const differential = (variable) => ({ type: 'differential', args: NO_ARGS, variable });
-export const integral = (f, variable, lower, upper) => ({
-  type: 'integral',
-  args: lower ? [f, lower, upper] : [f],
-  variable,
-});
+export const differential = (variable) => inVariable('differential', NO_ARGS, variable);
+export const integral = (f, variable, lower, upper) =>
+  inVariable('integral', lower ? [f, lower, upper] : [f], variable);
 /** [F] between two bounds. */
-export const evaluated = (f, variable, lower, upper) => ({ type: 'evaluated', args: [f, lower, upper], variable });
+export const evaluated = (f, variable, lower, upper) => inVariable('evaluated', [f, lower, upper], variable);
 /** `side` is 'both', 'left' or 'right'. */
 export const limit = (f, variable, point, side = 'both') => ({ type: 'limit', args: [f, point], variable, side });
 /** Σ; `from` is a relation such as i = 0. */
-export const sum = (term, from, to) => ({ type: 'sum', args: from ? [term, from, to] : [term] });
-export const binomial = (n, k) => ({ type: 'binomial', args: [n, k] });
+export const sum = (term, from, to) => node('sum', from ? [term, from, to] : [term]);
+export const binomial = (n, k) => node('binomial', [n, k]);
 /** `bars` draws a determinant, and `split` a rule before that column, as in [A | I]. */
 export const matrix = (rows, { bars = false, split } = {}) => ({
   type: 'matrix',
@@ -102,5 +103,13 @@ export const matrix = (rows, { bars = false, split } = {}) => ({
   bars,
   split,
 });
+
+const ARITHMETIC = new Set(['add', 'mul', 'neg', 'div', 'pow', 'fn', 'group']);
+
+/** The same node over other children. */
+export function withArgs(tree, args) {
+  if (ARITHMETIC.has(tree.type) && !tree.dotted) return node(tree.type, args, tree.name);
+  return tree.variable && !tree.side ? inVariable(tree.type, args, tree.variable, tree.order) : { ...tree, args };
+}
 
 export const isNode = (value) => typeof value?.type === 'string' && Array.isArray(value.args);

@@ -5,6 +5,8 @@ import { bitLength, fitsDouble, gcd, toDouble } from './integers.js';
 const MAX_BITS = 8192;
 const safe = Number.isSafeInteger;
 
+const fraction = (n, d) => ({ n, d });
+
 function fromBig(n, d) {
   if (d === 0n) throw UNDEFINED;
   const bits = bitLength(n) + bitLength(d);
@@ -13,17 +15,18 @@ function fromBig(n, d) {
   const divisor = d < 0n ? -gcd(n, d) : gcd(n, d);
   const top = n / divisor;
   const bottom = d / divisor;
-  return fitsDouble(top) && fitsDouble(bottom) ? { n: toDouble(top), d: toDouble(bottom) } : { n: top, d: bottom };
+  return fitsDouble(top) && fitsDouble(bottom) ? fraction(toDouble(top), toDouble(bottom)) : fraction(top, bottom);
 }
 
 /** The fraction n/d of two whole numbers, each a safe double or a BigInt. */
 export function of(n, d = 1) {
   if (typeof n !== 'number' || typeof d !== 'number') return fromBig(BigInt(n), BigInt(d));
-  // Adding 0 turns −0 into 0.
-  if (d === 1) return { n: n + 0, d };
   if (d === 0) throw UNDEFINED;
+  // This also turns −0 into 0.
+  if (n === 0) return fraction(0, 1);
+  if (d === 1) return fraction(n, 1);
   const divisor = d < 0 ? -gcd(n, d) : gcd(n, d);
-  return { n: n / divisor + 0, d: d / divisor };
+  return fraction(n / divisor, d / divisor);
 }
 
 export const ZERO = of(0);
@@ -38,7 +41,7 @@ export const isOne = (a) => a.n === 1 && a.d === 1;
 export const isInteger = (a) => a.d === 1 || a.d === 1n;
 export const sign = (a) => (a.n > 0 ? 1 : a.n < 0 ? -1 : 0);
 export const equals = (a, b) => a.n === b.n && a.d === b.d;
-export const neg = (a) => (a.n === 0 ? a : { n: -a.n, d: a.d });
+export const neg = (a) => (a.n === 0 ? a : fraction(-a.n, a.d));
 export const abs = (a) => (a.n < 0 ? neg(a) : a);
 export const numerator = (a) => of(a.n);
 export const denominator = (a) => of(a.d);
@@ -49,8 +52,11 @@ export const hasEvenNumerator = (a) => isEvenWhole(a.n);
 export const hasEvenDenominator = (a) => isEvenWhole(a.d);
 
 export function add(a, b) {
+  if (a.n === 0) return b;
+  if (b.n === 0) return a;
   if (isSmall(a) && isSmall(b)) {
-    const shared = a.d === b.d ? a.d : gcd(a.d, b.d);
+    if (a.d === b.d && safe(a.n + b.n)) return of(a.n + b.n, a.d);
+    const shared = gcd(a.d, b.d);
     const left = a.n * (b.d / shared);
     const right = b.n * (a.d / shared);
     const d = a.d * (b.d / shared);
@@ -60,6 +66,8 @@ export function add(a, b) {
 }
 
 export function mul(a, b) {
+  if (a.n === 0 || isOne(b)) return a;
+  if (b.n === 0 || isOne(a)) return b;
   if (isSmall(a) && isSmall(b)) {
     const n = a.n * b.n;
     const d = a.d * b.d;
@@ -70,16 +78,17 @@ export function mul(a, b) {
 
 export function inverse(a) {
   if (a.n === 0) throw UNDEFINED;
-  return a.n < 0 ? { n: -a.d, d: -a.n } : { n: a.d, d: a.n };
+  return a.n < 0 ? fraction(-a.d, -a.n) : fraction(a.d, a.n);
 }
 
 export const sub = (a, b) => add(a, neg(b));
 export const div = (a, b) => mul(a, inverse(b));
-export const compare = (a, b) => sign(sub(a, b));
+export const compare = (a, b) => (a.d === 1 && b.d === 1 ? Math.sign(a.n - b.n) : sign(sub(a, b)));
 
 /** `exponent` is a whole double. The size is checked before the power is computed. */
 export function pow(a, exponent) {
   if (exponent < 0) return pow(inverse(a), -exponent);
+  if (exponent === 1 && isSmall(a)) return a;
   if (a.d === 1 && Math.abs(a.n) <= 1) return exponent === 0 ? ONE : exponent % 2 === 0 ? abs(a) : a;
   if (Math.max(bitLength(a.n), bitLength(a.d)) * exponent > MAX_BITS) throw OUT_OF_BUDGET;
   if (exponent <= 1) return exponent === 0 ? ONE : a;
@@ -98,6 +107,7 @@ export const mod = (a, modulus) => sub(a, mul(floor(div(a, modulus)), modulus));
 
 /** The largest fraction of which both are whole multiples. */
 export function commonFactor(a, b) {
+  if (a.d === 1 && b.d === 1) return of(gcd(a.n, b.n));
   const whole = (p, q) => of(typeof p === 'number' && typeof q === 'number' ? gcd(p, q) : gcd(BigInt(p), BigInt(q)));
   return div(mul(whole(a.n, b.n), whole(a.d, b.d)), mul(denominator(a), denominator(b)));
 }
@@ -124,7 +134,7 @@ export function fromDecimal(text, exponent = 0) {
   const digits = point < 0 ? text : text.slice(0, point) + text.slice(point + 1);
   const shift = exponent - (point < 0 ? 0 : text.length - point - 1);
   const whole = digits.length <= 15 ? Number(digits) : BigInt(digits);
-  if (shift <= 0 && shift >= -15) return of(whole, Number(`1e${-shift}`));
+  if (shift <= 0 && shift >= -15) return of(whole, shift === 0 ? 1 : Number(`1e${-shift}`));
   return mul(of(whole), pow(of(10), shift));
 }
 

@@ -5,7 +5,9 @@ import { collect } from '../expr/traverse.js';
 
 // Fixed, so that a verdict never depends on luck, and unlike any number that a problem would single out.
 const USUAL_POINTS = [0.3719, -0.6173, 0.8537, -1.3291, 1.4783, -2.4337, 2.3689, -4.1947, 3.8611, 5.5273];
-const WIDE_POINTS = Array.from({ length: 120 }, (_, i) => 0.00113 * 1.17 ** i).flatMap((x) => [x, -x]);
+const NEAR_OFFSETS = [-0.0371, 0.0371, -0.2137, 0.2137, -0.6113, 0.6113];
+const eitherSide = (x) => [x, -x];
+const WIDE_POINTS = Array.from({ length: 120 }, (_, i) => 0.00113 * 1.17 ** i).flatMap(eitherSide);
 const ENOUGH_POINTS = 3;
 const MAX_LANDMARKS = 4;
 
@@ -18,13 +20,11 @@ export function compareMeasures(a, b) {
   return error <= 1e-7 * Math.max(1, Math.abs(a.value)) && !Number.isNaN(gap) ? 0 : undefined;
 }
 
-function numbersIn(tree) {
-  return [...new Set(collect(tree, (node) => node.type === 'num').map((node) => Q.toNumber(node.value)))].filter(
-    (value) => value > 0,
-  );
-}
-
-const eitherSide = (values, offsets) => values.flatMap((value) => offsets(value).flatMap((x) => [x, -x]));
+const isNumber = (node) => node.type === 'num';
+const numbersIn = (tree) =>
+  collect(tree, isNumber)
+    .map((node) => Q.toNumber(node.value))
+    .filter((value, i, all) => value > 0 && all.indexOf(value) === i);
 
 /**
  * Asks `verdictAt(x)` at points across the domain of `tree`, wherever that lies: the usual points, points past
@@ -42,11 +42,10 @@ export function holdsAcrossDomain(tree, verdictAt) {
     if (verdict) agreed++;
     return verdict !== false;
   };
-  if (!USUAL_POINTS.every(passes) || !eitherSide(landmarks, (value) => [value * 1.0731]).every(passes)) return false;
+  const passesEitherSide = (x) => passes(x) && passes(-x);
+  if (!USUAL_POINTS.every(passes) || !landmarks.every((value) => passesEitherSide(value * 1.0731))) return false;
   if (agreed >= ENOUGH_POINTS) return true;
-  const near = eitherSide(numbers, (value) =>
-    [0.0371, 0.2137, 0.6113].flatMap((offset) => [value - offset, value + offset]),
-  );
+  const near = numbers.flatMap((value) => NEAR_OFFSETS.flatMap((offset) => eitherSide(value + offset)));
   if (![...near, ...WIDE_POINTS].every((x) => agreed >= 4 * ENOUGH_POINTS || passes(x))) return false;
   return agreed >= ENOUGH_POINTS ? true : undefined;
 }

@@ -14,7 +14,6 @@ import { replace, sameTree } from '../expr/traverse.js';
 export function derive(start, { claim = 'equal', variable = 'x', where: letters = {}, ...others } = {}) {
   const steps = [];
   let where = letters;
-  let line = start;
 
   // One literal, since spreading objects took a tenth of a solve.
   const record = (rule, params, before, after, stepClaim, options) =>
@@ -22,20 +21,24 @@ export function derive(start, { claim = 'equal', variable = 'x', where: letters 
 
   const derivation = {
     steps,
-    get line() {
-      return line;
-    },
+    // Only `step` moves it. A getter here would make every derivation slow to build.
+    line: start,
 
     /** Moves the line. A step that would leave it as it was is dropped. */
     step(rule, params, after, options) {
-      if (!sameTree(line, after)) record(rule, params, line, after, claim, options);
-      line = after;
+      if (!sameTree(derivation.line, after)) record(rule, params, derivation.line, after, claim, options);
+      derivation.line = after;
       return derivation;
     },
 
     /** Moves the line by swapping one of its nodes. */
     replace(rule, params, target, replacement, options) {
-      return derivation.step(rule, params, replace(line, target, replacement), { changed: [replacement], ...options });
+      return derivation.step(
+        rule,
+        params,
+        replace(derivation.line, target, replacement),
+        Object.assign({ changed: [replacement] }, options),
+      );
     },
 
     /** A side calculation or a remark, which leaves the line alone. `math` is optional, and is checked as a statement. */
@@ -51,10 +54,17 @@ export function derive(start, { claim = 'equal', variable = 'x', where: letters 
     },
 
     /** A derivation for sub-steps, with the same claim and letters. It starts from the current line by default. */
-    aside: (from = line, options) => derive(from, Object.assign({ claim, variable, where }, others, options)),
+    aside: (from = derivation.line, options) =>
+      derive(from, Object.assign({ claim, variable, where }, others, options)),
   };
   return derivation;
 }
 
 /** Every step and sub-step, in reading order. */
-export const allSteps = (steps) => steps.flatMap((step) => [step, ...allSteps(step.substeps ?? [])]);
+export function allSteps(steps, found = []) {
+  steps.forEach((step) => {
+    found.push(step);
+    if (step.substeps) allSteps(step.substeps, found);
+  });
+  return found;
+}

@@ -4,7 +4,8 @@ import { readInputs, solve } from '../../src/utils/calculators/run.js';
 import { msg } from '../../src/utils/expr/message.js';
 import { rewrite } from '../../src/utils/expr/traverse.js';
 import { sym } from '../../src/utils/expr/written.js';
-import { i18n } from '../../src/utils/i18n/index.js';
+import { i18n, loadCatalog } from '../../src/utils/i18n/index.js';
+import { bestLanguage } from '../../src/utils/i18n/languages.js';
 import { toAscii } from '../../src/utils/notation/plain.js';
 import { solutionText } from '../../src/utils/notation/solutionText.js';
 import { createWording } from '../../src/utils/notation/wording.js';
@@ -24,7 +25,9 @@ function stepInWords({ rule, params, after, substeps = [] }, wording) {
 export async function reply({ calculator: key, inputs = {}, locale = 'en-US' }) {
   const calculator = findCalculator(key);
   if (!calculator) return { status: 'unknown-calculator' };
-  const wording = createWording(i18n.t, { locale });
+  const language = bestLanguage([locale]);
+  await loadCatalog(language);
+  const wording = createWording(i18n.getFixedT(language.tag), { locale });
 
   const start = performance.now();
   const { values, errors, valid } = readInputs(calculator, inputs, locale);

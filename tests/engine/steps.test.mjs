@@ -19,6 +19,7 @@ test('equal lines are told from unequal ones at any scale and on any domain', ()
   assert.equal(verdict(written('abs(x-100)'), written('100-x')), false);
   assert.equal(verdict(written('sqrt(4x-400)'), written('2sqrt(x-100)')), true);
   assert.equal(verdict(written('sqrt(-1-x^2)'), written('1')), undefined);
+  assert.equal(verdict(written('e^(x/2)/1369*1369'), written('e^(x/2)')), true);
 });
 
 test('an antiderivative must hold on the whole domain, and may go through a substitution', () => {

@@ -39,15 +39,20 @@ function lowestPowers(terms) {
   return powers;
 }
 
-/** A sum as [common, rest]: each base to its lowest power in any term, so `rest` has no denominators. */
-export function splitCommonFactor(sum) {
+/** What the terms of a sum share: their common number, and each base to its lowest power in any of them. */
+export function commonFactorOf(sum) {
   const terms = C.termsOf(sum);
   const size = terms.map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
-  if (Q.isZero(size)) return [C.ONE, sum];
-  const common = C.mul(C.num(terms.every(C.looksNegative) ? Q.neg(size) : size), ...lowestPowers(terms));
+  if (Q.isZero(size)) return C.ONE;
+  return C.mul(C.num(terms.every(C.looksNegative) ? Q.neg(size) : size), ...lowestPowers(terms));
+}
+
+/** A sum as [common, rest], where `rest` has no denominators. */
+export function splitCommonFactor(sum) {
+  const common = commonFactorOf(sum);
   if (C.isOne(common)) return [common, sum];
   const inverse = C.pow(common, C.MINUS_ONE);
-  return [common, C.add(...terms.map((term) => C.mul(term, inverse)))];
+  return [common, C.add(...C.termsOf(sum).map((term) => C.mul(term, inverse)))];
 }
 
 /** One fraction over the lowest common denominator, common factors taken out, nothing expanded. Functions and roots keep their insides. */

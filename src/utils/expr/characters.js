@@ -42,4 +42,6 @@ function plainCharacter(character) {
   return TABLE.get(character) ?? character;
 }
 
-export const normalizeCharacters = (text) => text.replace(/[\u0080-\uffff]/g, plainCharacter);
+// Most text is plain ASCII, and a test costs far less than a replacement that finds nothing.
+export const normalizeCharacters = (text) =>
+  /[\u0080-\uffff]/.test(text) ? text.replace(/[\u0080-\uffff]/g, plainCharacter) : text;

@@ -28,7 +28,6 @@ const SAME_LETTER = { х: 'x', у: 'y', е: 'e', س: 'x', ص: 'y', ı: 'i' };
 
 const LETTERS = /^[a-zA-ZÀ-ÖØ-öø-ɏΑ-ωЁ-ёء-ي]+/;
 const NUMERAL = /^(?:[1-9]\d{0,2}(?: \d{3})+(?!\d|\s*\/)(?:[.,٫]\d+)?|\d+(?:[.,٫']\d+)*\.?|[.,٫]\d+(?:[.,]\d+)*)/;
-const INVISIBLE = new RegExp(IGNORED, 'g');
 const SCIENTIFIC = /^[eE]([+-]?\d+)(?![.,]\d)/;
 
 // Every token has the same shape, which keeps the parser's property reads fast.
@@ -77,7 +76,7 @@ function nameAt(word, start, position) {
 
 /** A run of letters may hold several names, as in xsinx. */
 function readWord(tokens, typed, position, isCalled) {
-  const word = typed.replace(/[İı]/g, 'i').toLowerCase();
+  const word = /^[a-z]+$/.test(typed) ? typed : typed.replace(/[İı]/g, 'i').toLowerCase();
   let firstLetter;
   for (let start = 0; start < word.length;) {
     const next = nameAt(word, start, position + start);
@@ -162,7 +161,10 @@ function scan(text, options) {
   return tokens;
 }
 
-export const withoutInvisible = (typed) => normalizeCharacters(typed).replace(INVISIBLE, '');
+export function withoutInvisible(typed) {
+  const normal = normalizeCharacters(typed);
+  return normal.includes(IGNORED) ? normal.split(IGNORED).join('') : normal;
+}
 
 /** The text to parse, and for each of its characters the position in the text as typed. */
 export function visibleText(typed) {

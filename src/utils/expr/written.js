@@ -70,7 +70,11 @@ export const relation = (...parts) => ({
   args: parts.filter((_, i) => i % 2 === 0),
   ops: parts.filter((_, i) => i % 2 === 1),
 });
-export const eq = (...sides) => ({ type: 'relation', args: sides, ops: sides.slice(1).map(() => '=') });
+export const eq = (...sides) => ({
+  type: 'relation',
+  args: sides,
+  ops: sides.length === 2 ? ['='] : sides.slice(1).map(() => '='),
+});
 /** Items side by side, such as x = 1, x = 2. Maths holds no words, so "or" belongs in the step's sentence. */
 export const list = (...items) => (items.length === 1 ? items[0] : node('list', items));
 /** Items one below the other. */

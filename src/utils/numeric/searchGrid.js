@@ -8,7 +8,7 @@ const WAVE = /^(sin|cos|tan|sec|csc|cot)$/;
 const EVEN_CELLS = 96;
 const LARGEST_PHASE_STEP = 1;
 // Homework happens near the origin, however wide the view.
-const NEAR_ORIGIN = Array.from({ length: 60 }, (_, i) => 0.0013 * 1.6 ** i).flatMap((x) => [x, -x]);
+const NEAR_ORIGIN = [0, ...Array.from({ length: 60 }, (_, i) => 0.0013 * 1.6 ** i).flatMap((x) => [x, -x])];
 const APPROACH = [0.3, 0.1, 1e-2, 1e-4, 1e-8, 1e-12, 1e-100];
 
 /** The angles inside the tree's trigonometric functions, as functions of the variable. */
@@ -19,8 +19,10 @@ export const phasesOf = (tree, variable) =>
 
 /** The points that are worth trying anywhere from `from` to `to`. */
 export function baseGrid(from, to) {
-  const even = Array.from({ length: EVEN_CELLS - 1 }, (_, i) => from + ((to - from) * (i + 1)) / EVEN_CELLS);
-  return ascending([from, to, ...even, ...[0, ...NEAR_ORIGIN].filter((x) => x > from && x < to)]);
+  const points = NEAR_ORIGIN.filter((x) => x > from && x < to);
+  points.push(from, to);
+  for (let i = 1; i < EVEN_CELLS; i++) points.push(from + ((to - from) * i) / EVEN_CELLS);
+  return ascending(points);
 }
 
 /** The points strictly between two singular points, closing in on each. Either may be infinite, for none. */

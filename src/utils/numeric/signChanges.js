@@ -10,9 +10,10 @@ export const samePoint = (a, b) => Math.abs(a - b) <= 1e-11 * Math.max(Math.abs(
 
 /** Sorted, without repeats. A typed array sorts without calling back, which is much faster on Hermes. */
 export function ascending(points) {
+  if (points.length < 2) return points.map((x) => x + 0);
   const sorted = new Float64Array(points).sort();
   const result = [];
-  for (let i = 0; i < sorted.length; i++) if (sorted[i] !== sorted[i - 1]) result.push(sorted[i] + 0);
+  for (let i = 0; i < sorted.length; i++) if (i === 0 || sorted[i] !== sorted[i - 1]) result.push(sorted[i] + 0);
   return result;
 }
 
@@ -61,10 +62,11 @@ export function signChanges({ f, isZero, cost }, grid, turns) {
   const xs = [];
   const signs = [];
   spend((cost + LOOP_COST) * (grid.length + turns.length));
-  for (const x of turns.length ? ascending([...grid, ...turns]) : grid) {
-    const value = f(x);
+  const points = turns.length ? ascending(grid.concat(turns)) : grid;
+  for (let i = 0; i < points.length; i++) {
+    const value = f(points[i]);
     if (Number.isNaN(value)) continue;
-    xs.push(x);
+    xs.push(points[i]);
     signs.push(Math.sign(value));
   }
 
@@ -72,7 +74,7 @@ export function signChanges({ f, isZero, cost }, grid, turns) {
   const isZeroAt = (i) => i >= 0 && i < xs.length && (signs[i] === 0 || isZero(xs[i]));
   const zeros = [];
   for (let i = 0; i < xs.length; i++) {
-    const crosses = signs[i] * signs[i + 1] < 0;
+    const crosses = i + 1 < xs.length && signs[i] * signs[i + 1] < 0;
     if (!crosses && signs[i] !== 0 && !isTurn.has(xs[i])) continue;
     let first = isZeroAt(i) ? i : crosses && isZeroAt(i + 1) ? i + 1 : -1;
     if (first < 0) {

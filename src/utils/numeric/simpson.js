@@ -30,7 +30,7 @@ function refine(f, panels, allowed, work) {
     total.error += error;
     total.strips += 4;
   }
-  for (const [a, b, fa, fm, fb] of panels) visit(a, b, fa, fm, fb, 0);
+  panels.forEach(({ a, b, fa, fm, fb }) => visit(a, b, fa, fm, fb, 0));
   return total;
 }
 
@@ -43,9 +43,14 @@ function refine(f, panels, allowed, work) {
 export function adaptiveSimpson(f, edges, work, largerSize = 0) {
   const before = work.left;
   const heights = edges.map((x) => f(x));
-  const panels = edges.slice(1).map((b, i) => [edges[i], b, heights[i], f((edges[i] + b) / 2), heights[i + 1]]);
+  const panels = edges
+    .slice(1)
+    .map((b, i) => ({ a: edges[i], b, fa: heights[i], fm: f((edges[i] + b) / 2), fb: heights[i + 1] }));
   work.left -= 2 * edges.length;
-  const guess = panels.reduce((size, [a, b, ...values]) => size + simpson(b - a, ...values.map(Math.abs)), 0);
+  const guess = panels.reduce(
+    (size, { a, b, fa, fm, fb }) => size + simpson(b - a, Math.abs(fa), Math.abs(fm), Math.abs(fb)),
+    0,
+  );
   const run = (size) => refine(f, panels, (work.tolerance * Math.max(size, largerSize)) / 16, work);
   const first = run(guess);
   // A thin spike on a wide panel inflates the guess, and with it the error allowed.

@@ -23,12 +23,22 @@ const NUMERATOR = { tan: 'sin', cot: 'cos' };
 
 const distinct = (points) => ascending(points).filter((x, i, all) => i === 0 || !samePoint(x, all[i - 1]));
 
-function criticalParts({ type, name, args: [a, b] }) {
-  if (type === 'div') return [b];
-  if (type === 'fn') return FUNCTIONS[name].critical?.(a) ?? [];
+/** The distinct points that `find` gives for any of the trees, with the `others`. Most trees give none. */
+function pointsOf(trees, find, others = []) {
+  let points = others;
+  for (let i = 0; i < trees.length; i++) {
+    const found = find(trees[i]);
+    if (found.length) points = points.concat(found);
+  }
+  return points === others ? others : distinct(points);
+}
+
+function criticalParts({ type, name, args }) {
+  if (type === 'div') return [args[1]];
+  if (type === 'fn') return FUNCTIONS[name].critical?.(args[0]) ?? [];
   if (type !== 'pow') return [];
-  const exponent = evaluateConstant(b);
-  return Number.isInteger(exponent) && exponent > 0 ? [] : [a];
+  const exponent = evaluateConstant(args[1]);
+  return Number.isInteger(exponent) && exponent > 0 ? [] : [args[0]];
 }
 
 /** The parts that hold all of a node's zeros, where its form shows them. */
@@ -132,14 +142,15 @@ export function zeroSearch(variable, from, to) {
       return [];
     }
     const parts = vanishingParts(tree);
-    if (parts) return distinct(parts.flatMap(candidates));
+    if (parts) return pointsOf(parts, candidates);
     const p = floatCoefficients(tree, variable);
     return inRange(p ? polynomialZeros(tree, p) : (waveZeros(tree) ?? scannedZeros(tree)));
   });
 
   const singular = remembered((tree) => {
-    if (!mentions(tree, variable)) return [];
-    return distinct([...tree.args.flatMap(singular), ...criticalParts(tree).flatMap(candidates)]);
+    if (tree.args.length === 0 || !mentions(tree, variable)) return [];
+    const inner = pointsOf(tree.args, singular);
+    return pointsOf(criticalParts(tree), candidates, inner);
   });
 
   /** Drops the points past the ends, and moves those within rounding of an end onto it. */

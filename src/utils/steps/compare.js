@@ -1,7 +1,6 @@
 // Compares two written expressions by their values. Every answer is true, false or undefined for "cannot tell".
 import * as Q from '../number/rational.js';
 import { measure } from '../expr/measure.js';
-import { collect } from '../expr/traverse.js';
 
 // Fixed, so that a verdict never depends on luck, and unlike any number that a problem would single out.
 const USUAL_POINTS = [0.3719, -0.6173, 0.8537, -1.3291, 1.4783, -2.4337, 2.3689, -4.1947, 3.8611, 5.5273];
@@ -20,11 +19,12 @@ export function compareMeasures(a, b) {
   return error <= 1e-7 * Math.max(1, Math.abs(a.value)) && !Number.isNaN(gap) ? 0 : undefined;
 }
 
-const isNumber = (node) => node.type === 'num';
-const numbersIn = (tree) =>
-  collect(tree, isNumber)
-    .map((node) => Q.toNumber(node.value))
-    .filter((value, i, all) => value > 0 && all.indexOf(value) === i);
+function numbersIn(tree, found = []) {
+  const value = tree.type === 'num' ? Q.toNumber(tree.value) : 0;
+  if (value > 0 && !found.includes(value)) found.push(value);
+  for (let i = 0; i < tree.args.length; i++) numbersIn(tree.args[i], found);
+  return found;
+}
 
 /**
  * Asks `verdictAt(x)` at points across the domain of `tree`, wherever that lies: the usual points, points past

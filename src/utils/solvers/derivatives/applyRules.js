@@ -8,21 +8,25 @@ import { tidyProducts } from './tidy.js';
 
 // Past this many nodes a line no longer fits a phone, so each part is worked out under its own step.
 const CROWDED = 36;
-const NEUTRAL = { mul: W.num(1), add: W.num(0) };
+const ZERO = W.num(0);
+const ONE = W.num(1);
+const MINUS_ONE = W.num(-1);
 
-const pendingIn = (tree) => collect(tree, (node) => node.type === 'prime');
+const isPending = (node) => node.type === 'prime';
 
 /** Swaps one node, and leaves it out where it would be a factor of ±1 or a term of 0. */
-function put(tree, target, replacement) {
-  if (tree === target) return replacement;
-  if (NEUTRAL[tree.type] && sameTree(replacement, NEUTRAL[tree.type])) {
-    const isTarget = (arg) => arg === target || (tree.type === 'add' && arg.type === 'neg' && arg.args[0] === target);
-    if (tree.args.some(isTarget))
-      return (tree.type === 'add' ? W.add : W.mul)(...tree.args.filter((arg) => !isTarget(arg)));
+function put(line, target, replacement) {
+  const neutralIn = sameTree(replacement, ZERO) ? 'add' : sameTree(replacement, ONE) ? 'mul' : undefined;
+  const isTarget = (arg) => arg === target || (neutralIn === 'add' && arg.type === 'neg' && arg.args[0] === target);
+  function swap(tree) {
+    if (tree === target) return replacement;
+    const { type, args } = tree;
+    if (type === neutralIn && args.some(isTarget))
+      return (type === 'add' ? W.add : W.mul)(...args.filter((arg) => !isTarget(arg)));
+    if (type === 'mul' && args[0] === target && sameTree(replacement, MINUS_ONE)) return W.neg(W.mul(...args.slice(1)));
+    return mapArgs(tree, swap);
   }
-  if (tree.type === 'mul' && tree.args[0] === target && sameTree(replacement, W.num(-1)))
-    return W.neg(W.mul(...tree.args.slice(1)));
-  return mapArgs(tree, (arg) => put(arg, target, replacement));
+  return swap(line);
 }
 
 function logarithmSteps(derivation, { params: { f }, logarithm }, x) {
@@ -39,9 +43,9 @@ function logarithmSteps(derivation, { params: { f }, logarithm }, x) {
 function workAside(derivation, target, context) {
   const aside = derivation.aside(target);
   applyRules(aside, target, context);
-  const [only, second] = aside.steps;
+  const only = aside.steps.length === 1 && aside.steps[0];
   tidyProducts(aside, context.forms).collect();
-  if (second) return { slope: aside.line, substeps: aside.steps };
+  if (!only) return { slope: aside.line, substeps: aside.steps };
   return {
     slope: aside.line,
     substeps: derivation.aside().note(only.rule, only.params, W.eq(target, aside.line)).steps,
@@ -57,7 +61,7 @@ function resolve(derivation, target, context, isWhole) {
 
   const f = ungroup(target.args[0]);
   const rule = ruleFor(f, x);
-  const pending = pendingIn(rule.result);
+  const pending = collect(rule.result, isPending);
   if (rule.foldsInner && isRoutine(pending[0].args[0], x)) {
     const { slope, substeps } = workAside(derivation, pending[0], context);
     move(rule.key, rule.params, put(rule.result, pending[0], slope), substeps);
@@ -66,7 +70,7 @@ function resolve(derivation, target, context, isWhole) {
     move(f.type === 'add' ? 'derivative.termByTerm' : 'derivative.aside', { f }, slope, substeps);
   } else {
     move(rule.key, rule.params, rule.result, rule.logarithm && logarithmSteps(derivation, rule, x));
-    for (const part of pending) resolve(derivation, part, context, isWhole && pending.length === 1);
+    pending.forEach((part) => resolve(derivation, part, context, isWhole && pending.length === 1));
   }
 }
 

@@ -1,9 +1,10 @@
 // Moves on a fraction {top, bottom} of canonical trees. The two are kept apart so that cancelling is a step of its own.
-// A move returns the new fraction with the `key` and canonical `params` of its sentence, or undefined if it does not apply.
+// A move returns the new fraction, `explained` by the key and canonical parameters of its sentence,
+// or undefined if it does not apply.
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
-import { splitCommonFactor, together } from '../../algebra/fractions.js';
+import { commonFactorOf, together } from '../../algebra/fractions.js';
 import * as P from '../../algebra/polynomial.js';
 
 const MAX_EXPANDED_TERMS = 64;
@@ -15,16 +16,42 @@ export const sharedNumber = (sum) => C.termsOf(sum).map(C.coefficientOf).reduce(
 export const valueOf = (fraction) =>
   (fraction.value ??= C.isOne(fraction.bottom) ? fraction.top : C.div(fraction.top, fraction.bottom));
 
+export const fractionOf = (top, bottom, value, interim) => ({
+  top,
+  bottom,
+  value,
+  interim,
+  key: undefined,
+  params: undefined,
+  tried: [],
+});
+
+export function explained(fraction, key, params) {
+  fraction.key = key;
+  fraction.params = params;
+  return fraction;
+}
+
+/** Routes share their first moves and repeat their last, so a fraction remembers what each move gave. */
+export function outcomeOf(move, fraction) {
+  const { tried } = fraction;
+  for (let i = 0; i < tried.length; i++) if (tried[i].move === move) return tried[i].outcome;
+  const outcome = move(fraction);
+  tried.push({ move, outcome });
+  return outcome;
+}
+
 export function asFraction(a) {
-  const factors = C.factorsOf(a).filter((factor) => !C.isNum(factor));
   const coefficient = C.coefficientOf(a);
-  if (Q.isInteger(coefficient) && !factors.some(isBelow)) return { top: a, bottom: C.ONE, value: a };
-  const below = factors.filter(isBelow).map((factor) => C.pow(factor, C.MINUS_ONE));
-  return {
-    top: C.mul(C.num(Q.numerator(coefficient)), ...factors.filter((factor) => !isBelow(factor))),
-    bottom: C.mul(C.num(Q.denominator(coefficient)), ...below),
-    value: a,
-  };
+  const factors = C.factorsOf(a);
+  if (Q.isInteger(coefficient) && !factors.some(isBelow)) return fractionOf(a, C.ONE, a);
+  const above = [C.num(Q.numerator(coefficient))];
+  const below = [C.num(Q.denominator(coefficient))];
+  factors.forEach((factor) => {
+    if (isBelow(factor)) below.push(C.pow(factor, C.MINUS_ONE));
+    else if (!C.isNum(factor)) above.push(factor);
+  });
+  return fractionOf(C.mul(...above), C.mul(...below), a);
 }
 
 function termCount(a) {
@@ -35,6 +62,7 @@ function termCount(a) {
 }
 
 const expandIfShort = (a) => (termCount(a) <= MAX_EXPANDED_TERMS ? expand(a) : a);
+const expandIfSum = (a) => (isSum(a) ? expandIfShort(a) : a);
 const hasFraction = (a) =>
   isBelow(a) || (C.isNum(a) ? !C.isInteger(a) : (isSum(a) || a.kind === 'mul') && a.args.some(hasFraction));
 
@@ -61,66 +89,56 @@ function withWholeInsides(a) {
 export function workOutInsides(fraction) {
   const value = valueOf(fraction);
   const changed = withWholeInsides(value);
-  return C.equals(changed, value) ? undefined : { ...asFraction(changed), key: 'derivative.tidy.insides' };
+  return C.equals(changed, value) ? undefined : explained(asFraction(changed), 'derivative.tidy.insides');
 }
 
 export function multiplyOutAll(fraction) {
   const value = valueOf(fraction);
   const top = expandIfShort(value);
   if (C.equals(top, value)) return undefined;
-  return {
-    top,
-    bottom: C.ONE,
-    key: isSum(fraction.top) && !isSum(value) ? 'derivative.tidy.split' : 'derivative.tidy.expand',
-  };
+  const splits = isSum(fraction.top) && !isSum(value);
+  return explained(fractionOf(top, C.ONE), splits ? 'derivative.tidy.split' : 'derivative.tidy.expand');
 }
 
 export function multiplyOutSums({ top, bottom }) {
-  const expanded = C.mul(...C.factorsOf(top).map((factor) => (isSum(factor) ? expandIfShort(factor) : factor)));
-  return C.equals(expanded, top) ? undefined : { top: expanded, bottom, key: 'derivative.tidy.expand' };
+  const expanded = top.kind === 'mul' ? C.mapArgs(top, expandIfSum) : expandIfSum(top);
+  return C.equals(expanded, top) ? undefined : explained(fractionOf(expanded, bottom), 'derivative.tidy.expand');
 }
 
 /**
  * Puts `outside` times the sum of `terms` in the place of `sum`. Canonical addition would collect the terms at once,
  * so they are also kept as `interim`, to be shown first.
  */
-export function replaceSum(top, sum, terms, outside = C.ONE) {
+export function replaceSum({ top, bottom }, sum, terms, outside = C.ONE) {
   const others = C.mul(outside, ...C.factorsOf(top).filter((factor) => factor !== sum));
-  return { top: C.mul(others, C.add(...terms)), interim: { others, terms } };
+  return fractionOf(C.mul(others, C.add(...terms)), bottom, undefined, { others, terms });
 }
 
 export function commonDenominator({ top, bottom }) {
   const sum = C.factorsOf(top).find((factor) => isSum(factor) && hasFraction(factor));
   if (!sum) return undefined;
   const terms = sum.args.map((term) => (hasFraction(asFraction(term).top) ? together(term) : term));
-  const { bottom: factor } = asFraction(splitCommonFactor(C.add(...terms))[0]);
+  const { bottom: factor } = asFraction(commonFactorOf(C.add(...terms)));
   if (C.isOne(factor)) return undefined;
-  return {
-    ...replaceSum(
-      top,
-      sum,
-      terms.map((term) => C.mul(term, factor)),
-    ),
-    bottom: C.mul(bottom, factor),
-    key: C.isOne(bottom) ? 'derivative.tidy.commonDenominator' : 'derivative.tidy.clearFractions',
-    params: { factor },
-  };
+  const cleared = terms.map((term) => C.mul(term, factor));
+  const key = C.isOne(bottom) ? 'derivative.tidy.commonDenominator' : 'derivative.tidy.clearFractions';
+  return explained(replaceSum(fractionOf(top, C.mul(bottom, factor)), sum, cleared), key, { factor });
 }
 
-function takeOut({ top, bottom }, isWorthIt) {
-  for (const sum of C.factorsOf(top).filter((factor) => isSum(factor) && !hasFraction(factor))) {
-    const [common] = splitCommonFactor(sum);
-    const minusSigns = sum.args.filter(C.looksNegative).length + (C.looksNegative(top) && !C.isOne(common) ? 0.5 : 0);
+function takeOut(fraction, isWorthIt) {
+  const factors = C.factorsOf(fraction.top);
+  for (let i = 0; i < factors.length; i++) {
+    const sum = factors[i];
+    if (!isSum(sum) || hasFraction(sum)) continue;
+    const common = commonFactorOf(sum);
+    const minusSigns =
+      sum.args.filter(C.looksNegative).length + (C.looksNegative(fraction.top) && !C.isOne(common) ? 0.5 : 0);
     const isMostlyNegative = 2 * minusSigns > sum.args.length;
     const factor = isMostlyNegative && !C.looksNegative(common) ? C.neg(common) : common;
     if (!isWorthIt(factor)) continue;
-    const rest = replaceSum(
-      top,
-      sum,
-      sum.args.map((term) => C.div(term, factor)),
-      factor,
-    );
-    return { ...rest, bottom, key: 'derivative.tidy.commonFactor', params: { factor } };
+    const inverse = C.pow(factor, C.MINUS_ONE);
+    const terms = sum.args.map((term) => C.mul(term, inverse));
+    return explained(replaceSum(fraction, sum, terms, factor), 'derivative.tidy.commonFactor', { factor });
   }
   return undefined;
 }
@@ -136,14 +154,15 @@ export function commonBracket(fraction) {
 
 export function cancel(fraction) {
   const { top, bottom } = fraction;
+  if (C.isOne(bottom)) return undefined;
   const isAbove = (below) =>
     C.factorsOf(top).some(
       (factor) => C.equals(C.baseOf(factor), C.baseOf(below)) || (C.isNum(factor) && C.isNum(below)),
     );
-  if (C.isOne(bottom) || !C.factorsOf(bottom).some(isAbove)) return undefined;
+  if (!C.factorsOf(bottom).some(isAbove)) return undefined;
   const reduced = asFraction(valueOf(fraction));
   if (C.equals(reduced.bottom, bottom)) return undefined;
-  return { ...reduced, key: 'derivative.tidy.cancel', params: { factor: C.div(bottom, reduced.bottom) } };
+  return explained(reduced, 'derivative.tidy.cancel', { factor: C.div(bottom, reduced.bottom) });
 }
 
 /** The one letter or function that a sum could be a polynomial in. */
@@ -155,7 +174,8 @@ function unknownOf(a) {
 function splitShared(sum, below) {
   const base = C.baseOf(below);
   const unknown = unknownOf(base);
-  const [p, q] = [sum, base].map((part) => unknown && P.fromCanonical(part, unknown));
+  const p = unknown && P.fromCanonical(sum, unknown);
+  const q = p && P.fromCanonical(base, unknown);
   if (!p?.length || !q?.length) return undefined;
   const divisor = P.gcd(p, q);
   const isWhole = P.degree(divisor) === P.degree(q);
@@ -168,13 +188,14 @@ function splitShared(sum, below) {
 
 /** Factorises top and bottom just far enough to show a polynomial that divides both. */
 export function revealSharedFactor({ top, bottom }) {
+  if (C.isNum(bottom)) return undefined;
   const swap = (product, old, part) => C.mul(...C.factorsOf(product).map((each) => (each === old ? part : each)));
   for (const sum of C.factorsOf(top).filter(isSum)) {
     for (const below of C.factorsOf(bottom).filter((factor) => isSum(C.baseOf(factor)))) {
       const split = splitShared(sum, below);
       if (!split) continue;
-      const parts = { top: swap(top, sum, split.above), bottom: swap(bottom, below, split.below) };
-      return { ...parts, key: 'derivative.tidy.factorise', params: { factor: split.factor } };
+      const parts = fractionOf(swap(top, sum, split.above), swap(bottom, below, split.below));
+      return explained(parts, 'derivative.tidy.factorise', { factor: split.factor });
     }
   }
   return undefined;
@@ -186,10 +207,6 @@ export function cancelAbsolute(fraction) {
   const isSquare = (factor) => C.equals(C.baseOf(factor), size.args[0]) && C.toNumber(C.exponentOf(factor)) >= 2;
   if (!size || !C.factorsOf(fraction.top).some(isSquare)) return undefined;
   const square = C.pow(size, C.TWO);
-  return {
-    top: C.mul(C.div(fraction.top, square), size),
-    bottom: C.div(fraction.bottom, size),
-    key: 'derivative.tidy.identity',
-    params: { from: square, over: size, to: size },
-  };
+  const cancelled = fractionOf(C.mul(C.div(fraction.top, square), size), C.div(fraction.bottom, size));
+  return explained(cancelled, 'derivative.tidy.identity', { from: square, over: size, to: size });
 }

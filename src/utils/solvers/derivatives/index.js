@@ -43,7 +43,8 @@ function differentiateOnce(tree, context) {
 function isConfirmed(problem, answer) {
   const [tree] = problem.args;
   const { variable } = problem;
-  const [f, slope] = [compile(tree, variable), derivativeMeant(problem, variable)];
+  const f = compile(tree, variable);
+  const slope = derivativeMeant(problem, variable);
   const verdictAt = (x) => (Number.isNaN(f(x)) ? undefined : agreesAt(slope, answer, variable, x));
   // A narrow domain, such as that of arcsin 5000x, only shows at a finer scale.
   return holdsAcrossDomain(tree, verdictAt) ?? holdsAcrossDomain(tree, (x) => verdictAt(x * 1e-6));
@@ -52,8 +53,8 @@ function isConfirmed(problem, answer) {
 /** The formula says nothing where the inside of |…| is 0, unless that lies outside the domain anyway. */
 function cornerWarnings(tree, variable) {
   const isCall = (name) => (node) => node.type === 'fn' && node.name === name;
-  const inLogarithms = collect(tree, isCall('ln')).map(({ args }) => args[0]);
-  const size = collect(tree, isCall('abs')).find((node) => mentions(node, variable) && !inLogarithms.includes(node));
+  const isInLogarithm = (size) => collect(tree, isCall('ln')).some(({ args }) => args[0] === size);
+  const size = collect(tree, isCall('abs')).find((node) => mentions(node, variable) && !isInLogarithm(node));
   return size ? [msg('derivative.corner', { where: W.eq(size.args[0], W.num(0)) })] : [];
 }
 

@@ -21,17 +21,17 @@ const signed = (negative, f) => (negative ? W.neg(f) : f);
 /** ±factor · rest, where `factor` is constant and undefined if there is none. */
 function splitMultiple(tree, x) {
   const f = ungroup(tree);
-  const [a, b] = f.args;
+  const { args } = f;
   if (f.type === 'neg') {
-    const inner = splitMultiple(a, x);
-    return { ...inner, negative: !inner.negative };
+    const { negative, factor, rest } = splitMultiple(args[0], x);
+    return { negative: !negative, factor, rest };
   }
-  if (f.type === 'div' && !mentions(b, x)) {
-    const inner = splitMultiple(a, x);
-    return { ...inner, factor: W.div(inner.factor ?? ONE, b) };
+  if (f.type === 'div' && !mentions(args[1], x)) {
+    const { negative, factor, rest } = splitMultiple(args[0], x);
+    return { negative, factor: W.div(factor ?? ONE, args[1]), rest };
   }
   const constants = f.type === 'mul' ? f.args.filter((part) => !mentions(part, x)) : [];
-  if (constants.length === 0) return { negative: false, rest: f };
+  if (constants.length === 0) return { negative: false, factor: undefined, rest: f };
   const rest = ungroup(W.mul(...f.args.filter((part) => !constants.includes(part))));
   return { negative: false, factor: ungroup(W.mul(...constants)), rest };
 }
@@ -46,7 +46,7 @@ export function isRoutine(tree, x) {
 }
 
 function powerSlope(base, exponent) {
-  const lowered = C.sub(toCanonical(exponent), C.ONE);
+  const lowered = C.add(toCanonical(exponent), C.MINUS_ONE);
   if (C.isZero(lowered)) return ONE;
   const isDecimal = some(exponent, (node) => node.text) && C.isNum(lowered);
   const written = isDecimal ? W.exactDecimal(lowered.value) : toWritten(lowered);
@@ -63,7 +63,7 @@ function multipleRule({ negative, factor, rest }, f, x) {
   if (isPlainPower(rest, x)) {
     const { params, result } = powerRule(rest);
     const slope = result === ONE ? c : signed(negative, scaled(factor, result));
-    return { key: 'derivative.powerMultiple', params: { ...params, c }, result: slope };
+    return { key: 'derivative.powerMultiple', params: { n: params.n, c }, result: slope };
   }
   return { key: 'derivative.multiple', params: { c }, result: signed(negative, scaled(factor, primed(rest, x))) };
 }
@@ -155,7 +155,6 @@ function functionRule({ name, args: [input] }, x) {
 
 export function ruleFor(tree, x) {
   const f = ungroup(tree);
-  const [a, b] = f.args;
   if (!mentions(f, x)) return { key: 'derivative.constant', params: { f }, result: W.num(0) };
   if (f.type === 'sym') return { key: 'derivative.linear', params: { f, c: ONE }, result: ONE };
   if (f.type === 'add') {
@@ -178,7 +177,7 @@ export function ruleFor(tree, x) {
       return pairRule('product', W.mul(...f.args.slice(0, split)), W.mul(...f.args.slice(split)), x);
     }
     case 'div':
-      return mentions(a, x) ? pairRule('quotient', a, b, x) : reciprocalRule(f, x);
+      return mentions(f.args[0], x) ? pairRule('quotient', f.args[0], f.args[1], x) : reciprocalRule(f, x);
     case 'pow':
       return exponentRule(f, x);
     case 'logBase':

@@ -32,54 +32,61 @@ const BY_SINES = [T.toSinesAndCosines, ...AS_FRACTION];
 
 const hidesNumber = (a) => F.isSum(a) && !Q.isOne(F.sharedNumber(a));
 
+const ROOT_EXPONENTS = ['1/2', '-1/2', '1/3', '-1/3'];
+
+function productClutter(a, inSum, inFraction) {
+  const isFraction = a.args.some(F.isBelow);
+  const { n, d } = C.coefficientOf(a);
+  let count = (n === 1 || n === -1 ? 0 : 2) + (d === 1 ? 0 : inFraction ? 2 + NESTED_FRACTION_COST : 2) - 1;
+  for (let i = C.isNum(a.args[0]) ? 1 : 0; i < a.args.length; i++) {
+    const factor = a.args[i];
+    count +=
+      1 + clutter(factor, inSum, inFraction || (isFraction && !F.isBelow(factor))) + (hidesNumber(factor) ? 1 : 0);
+  }
+  return count;
+}
+
 /** About the number of symbols to read, with extra for what a teacher would call unfinished. */
 function clutter(a, inSum = false, inFraction = false) {
-  const total = (parts, ...place) => parts.reduce((count, part) => count + clutter(part, ...place), parts.length - 1);
+  const { args } = a;
   switch (a.kind) {
     case 'num':
       return Q.isInteger(a.value) ? 1 : inFraction ? 3 + NESTED_FRACTION_COST : 3;
-    case 'add':
-      return total(a.args, true, inFraction) + (inSum ? INNER_BRACKET_COST : 0);
-    case 'mul': {
-      const isFraction = a.args.some(F.isBelow);
-      const { n, d } = C.coefficientOf(a);
-      const numbers = (n === 1 || n === -1 ? 0 : 2) + (d === 1 ? 0 : inFraction ? 2 + NESTED_FRACTION_COST : 2);
-      const factors = a.args.filter((factor) => !C.isNum(factor));
-      const place = (factor) => inFraction || (isFraction && !F.isBelow(factor));
-      return factors.reduce(
-        (count, factor) => count + 1 + clutter(factor, inSum, place(factor)) + (hidesNumber(factor) ? 1 : 0),
-        numbers - 1,
-      );
+    case 'add': {
+      let count = args.length - 1 + (inSum ? INNER_BRACKET_COST : 0);
+      for (let i = 0; i < args.length; i++) count += clutter(args[i], true, inFraction);
+      return count;
     }
+    case 'mul':
+      return productClutter(a, inSum, inFraction);
     case 'pow': {
-      const [base, exponent] = a.args;
-      const sign = exponent.key === '-1' ? 0 : /^-?1\/[23]$/.test(exponent.key) ? 1 : 1 + clutter(exponent);
-      return clutter(base, false, F.isBelow(a)) + sign + (F.isBelow(a) && inFraction ? NESTED_FRACTION_COST : 0);
+      const exponent = args[1];
+      const sign = exponent === C.MINUS_ONE ? 0 : ROOT_EXPONENTS.includes(exponent.key) ? 1 : 1 + clutter(exponent);
+      return clutter(args[0], false, F.isBelow(a)) + sign + (F.isBelow(a) && inFraction ? NESTED_FRACTION_COST : 0);
     }
     default:
-      return a.kind === 'fn' ? 1 + clutter(a.args[0]) : 1;
+      return a.kind === 'fn' ? 1 + clutter(args[0]) : 1;
   }
 }
 
-const isPolynomial = (a) =>
-  C.termsOf(a).every((term) =>
-    C.factorsOf(term).every((factor) => C.isConstant(factor) || C.baseOf(factor).kind === 'sym'),
-  );
+const isPlainFactor = (factor) => C.isConstant(factor) || C.baseOf(factor).kind === 'sym';
+const isMonomial = (term) => C.factorsOf(term).every(isPlainFactor);
+const isPolynomial = (a) => C.termsOf(a).every(isMonomial);
 
 function bestMoves(value) {
   let best = { moves: [], cost: clutter(value) * REQUIRED_GAIN };
   const start = F.asFraction(value);
   function follow(route, earlier) {
     let moves = earlier;
-    let fraction = moves[moves.length - 1] ?? start;
-    for (const move of route) {
-      const next = move(fraction);
+    let fraction = moves.length ? moves[moves.length - 1] : start;
+    for (let i = 0; i < route.length; i++) {
+      const next = F.outcomeOf(route[i], fraction);
       if (!next) continue;
       fraction = next;
       moves = [...moves, next];
-      if (F.cancel(next)) continue;
+      if (F.outcomeOf(F.cancel, next)) continue;
       const reached = F.valueOf(next);
-      const isFinal = isPolynomial(reached) && !next.key.endsWith('commonFactor');
+      const isFinal = isPolynomial(reached) && next.key !== 'derivative.tidy.commonFactor';
       const cost = clutter(reached) * (isFinal ? REQUIRED_GAIN : 1) + STEP_COST * moves.length;
       if (cost < best.cost) best = { moves, cost };
       if (isFinal && C.isOne(next.bottom)) break;

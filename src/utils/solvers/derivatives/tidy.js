@@ -6,9 +6,11 @@ import * as W from '../../expr/written.js';
 const hasNegativePower = (tree) =>
   some(tree, ({ type, args }) => type === 'pow' && args[1].type === 'neg' && args[0].name !== 'e');
 
-function termsIn(line) {
+function termsIn(line, terms = []) {
   const tree = ungroup(line);
-  return tree.type === 'add' ? tree.args.flatMap(termsIn) : [tree];
+  if (tree.type === 'add') tree.args.forEach((term) => termsIn(term, terms));
+  else terms.push(tree);
+  return terms;
 }
 
 export const collectingKey = (terms) =>

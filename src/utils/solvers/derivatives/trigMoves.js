@@ -1,7 +1,7 @@
 // Trigonometric identities, as moves on a fraction like those in fractionMoves.js.
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
-import { asFraction, isSum, replaceSum, valueOf } from './fractionMoves.js';
+import { asFraction, explained, fractionOf, isSum, replaceSum, valueOf } from './fractionMoves.js';
 
 // name² = constant + sign · partner²
 const SQUARES = {
@@ -18,12 +18,22 @@ const SQUARES = {
 };
 // The powers of sine and cosine in each function.
 const RATIOS = { tan: [1, -1], cot: [-1, 1], sec: [0, -1], csc: [-1, 0] };
+const WAVE = /(sin|cos)\(/;
 
 const wholeExponent = (factor) => (C.isInteger(C.exponentOf(factor)) ? C.toNumber(C.exponentOf(factor)) : 0);
 const callsIn = (term, name) => C.factorsOf(term).filter((factor) => C.isFn(C.baseOf(factor), name));
 const powerOf = (term, call) =>
   wholeExponent(C.factorsOf(term).find((factor) => C.equals(C.baseOf(factor), call)) ?? C.sqrt(call));
-const identity = (fraction, from, to) => ({ ...fraction, key: 'derivative.tidy.identity', params: { from, to } });
+const identity = (fraction, from, to) => explained(fraction, 'derivative.tidy.identity', { from, to });
+
+const isTrigSquare = (a) =>
+  a.kind === 'pow' &&
+  a.args[0].kind === 'fn' &&
+  SQUARES[a.args[0].name] &&
+  wholeExponent(a) >= 2 &&
+  wholeExponent(a) <= 8;
+const isWaveBelow = (a) =>
+  a.kind === 'pow' && wholeExponent(a) < 0 && (C.isFn(a.args[0], 'sin') || C.isFn(a.args[0], 'cos'));
 
 function replaceSquares(sum, call, square) {
   return sum.args.map((term) => {
@@ -33,11 +43,10 @@ function replaceSquares(sum, call, square) {
 }
 
 /** sin² + cos² = 1 and its kin, in whichever direction leaves the shortest sum. */
-export function pythagoras({ top, bottom }) {
-  const sum = C.factorsOf(top).find(isSum);
-  const squared = (sum?.args ?? [])
-    .flatMap(C.factorsOf)
-    .filter((factor) => SQUARES[C.baseOf(factor).name] && wholeExponent(factor) >= 2 && wholeExponent(factor) <= 8);
+export function pythagoras(fraction) {
+  const sum = C.factorsOf(fraction.top).find(isSum);
+  if (!sum?.args.some((term) => C.factorsOf(term).some(isTrigSquare))) return undefined;
+  const squared = sum.args.flatMap(C.factorsOf).filter(isTrigSquare);
   let best;
   for (const call of new Map(squared.map(({ args: [base] }) => [base.key, base])).values()) {
     const [partner, constant, sign] = SQUARES[call.name];
@@ -47,18 +56,30 @@ export function pythagoras({ top, bottom }) {
     if (C.size(result) < C.size(best?.result ?? sum)) best = { call, square, terms, result };
   }
   if (!best) return undefined;
-  const { interim } = replaceSum(top, sum, best.terms);
-  return identity({ top: C.mul(interim.others, best.result), bottom, interim }, C.pow(best.call, C.TWO), best.square);
+  const { interim } = replaceSum(fraction, sum, best.terms);
+  return identity(
+    fractionOf(C.mul(interim.others, best.result), fraction.bottom, undefined, interim),
+    C.pow(best.call, C.TWO),
+    best.square,
+  );
+}
+
+/** cos²a counts twice. */
+function cosinesIn(term) {
+  const cosines = [];
+  callsIn(term, 'cos').forEach((factor) => {
+    const count = wholeExponent(factor);
+    if (count <= 2) for (let i = 0; i < count; i++) cosines.push(C.baseOf(factor));
+  });
+  return cosines;
 }
 
 /** k cos a cos b − k sin a sin b is k cos(a + b), which includes cos²a − sin²a. */
-export function cosineOfSum({ top, bottom }) {
-  const sum = C.factorsOf(top).find(isSum);
-  for (const term of sum?.args.length === 2 ? sum.args : []) {
-    const cosines = callsIn(term, 'cos').flatMap((factor) => {
-      const count = wholeExponent(factor);
-      return count === 1 || count === 2 ? new Array(count).fill(C.baseOf(factor)) : [];
-    });
+export function cosineOfSum(fraction) {
+  const sum = C.factorsOf(fraction.top).find(isSum);
+  if (sum?.args.length !== 2 || !sum.key.includes('cos(')) return undefined;
+  for (const term of sum.args) {
+    const cosines = cosinesIn(term);
     if (cosines.length !== 2) continue;
     const [a, b] = cosines.map((call) => call.args[0]);
     const scale = C.div(term, C.mul(...cosines));
@@ -67,7 +88,7 @@ export function cosineOfSum({ top, bottom }) {
     if (!sum.args.some((other) => C.equals(other, partner))) continue;
     const [from, to] = [C.sub(C.mul(...cosines), sines), C.fn('cos', C.add(a, b))];
 
-    return identity({ top: replaceSum(top, sum, [C.mul(scale, to)]).top, bottom }, from, to);
+    return identity(fractionOf(replaceSum(fraction, sum, [C.mul(scale, to)]).top, fraction.bottom), from, to);
   }
   return undefined;
 }
@@ -81,10 +102,11 @@ function inSinesAndCosines(a) {
 export function toSinesAndCosines(fraction) {
   const value = valueOf(fraction);
   const changed = inSinesAndCosines(value);
-  return C.equals(changed, value) ? undefined : { ...asFraction(changed), key: 'derivative.tidy.sinesAndCosines' };
+  return C.equals(changed, value) ? undefined : explained(asFraction(changed), 'derivative.tidy.sinesAndCosines');
 }
 
 function withoutTrigBelow(term) {
+  if (!C.factorsOf(term).some(isWaveBelow)) return term;
   return [
     ['cos', 'sin', 'tan', 'sec'],
     ['sin', 'cos', 'cot', 'csc'],
@@ -106,8 +128,8 @@ function withoutTrigBelow(term) {
 
 /** sin x / cos x is tan x, and 1 / cos x is sec x. */
 export function nameRatios(fraction) {
-  if (!/(sin|cos)\(/.test(fraction.top.key + fraction.bottom.key)) return undefined;
+  if (!WAVE.test(fraction.top.key) && !WAVE.test(fraction.bottom.key)) return undefined;
   const value = valueOf(fraction);
   const named = isSum(value) ? C.mapArgs(value, withoutTrigBelow) : withoutTrigBelow(value);
-  return C.equals(named, value) ? undefined : { ...asFraction(named), key: 'derivative.tidy.ratios' };
+  return C.equals(named, value) ? undefined : explained(asFraction(named), 'derivative.tidy.ratios');
 }

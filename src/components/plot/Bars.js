@@ -13,7 +13,7 @@ const corners = ({ from, to, height, endHeight = height, base = 0 }) => [
 ];
 
 /**
- * `bars` is [{from, to, height, endHeight?, base?}], all drawn as one path; `endHeight` makes a trapezium.
+ * `bars` is [{from, to, height, endHeight?, base?}], all drawn as one path; `endHeight` makes a trapezoid.
  * Takes `series`, `color`, `opacity` and `hatch` as Region does, and `width` for the outline.
  */
 export const Bars = memoByValue(function Bars({ bars, hatch, opacity = 0.3, testID, ...look }) {

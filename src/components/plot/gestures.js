@@ -28,33 +28,45 @@ function Area({ gesture, scrolls, ...props }) {
   );
 }
 
-/** Reports a pan to `follow`, and then gives `release` what that last returned. */
+/** Reports a pan's events to `follow`, and then gives `release` what that last returned. */
 function reporting(gesture, follow, release, setDragging) {
+  let active = false;
   let last;
-  return gesture
+  function report(event) {
+    if (active) last = follow(event);
+  }
+  gesture
     .onStart(() => {
+      active = true;
       last = undefined;
       setDragging(true);
     })
-    .onUpdate((event) => {
-      last = follow(event);
-    })
+    .onUpdate(report)
     .onEnd(() => {
+      active = false;
       setDragging(false);
       if (last !== undefined) release(last);
     });
+  return { gesture, report };
 }
 
 function freeDrag(grab, drag, release, setDragging) {
   let offset;
-  const gesture = pan()
+  const anyWay = pan()
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => {
       const { x, y } = grab();
       offset = { x: x - absoluteX, y: y - absoluteY };
     });
-  return reporting(gesture, (at) => drag(at.absoluteX + offset.x, at.absoluteY + offset.y), release, setDragging);
+  const follow = ({ absoluteX, absoluteY }) => drag(absoluteX + offset.x, absoluteY + offset.y);
+  const { gesture, report } = reporting(anyWay, follow, release, setDragging);
+  if (Platform.OS !== 'web') return { gesture };
+  // On the web, Gesture Handler drops each move that crosses the view's edge, and a handle's edge keeps moving.
+  return {
+    gesture: gesture.onUpdate(() => {}),
+    onPointerMove: ({ clientX, clientY }) => report({ absoluteX: clientX, absoluteY: clientY }),
+  };
 }
 
 /**
@@ -66,8 +78,8 @@ export function DragArea({ x, y, onDrag, onRelease, ...props }) {
   const grab = useLatest(() => ({ x, y }));
   const drag = useLatest(onDrag);
   const release = useLatest(onRelease);
-  const gesture = useMemo(() => freeDrag(grab, drag, release, setDragging), [grab, drag, release, setDragging]);
-  return <Area gesture={gesture} {...props} />;
+  const dragging = useMemo(() => freeDrag(grab, drag, release, setDragging), [grab, drag, release, setDragging]);
+  return <Area {...dragging} {...props} />;
 }
 
 /** The same for a view that is tapped or dragged sideways, where `onPoint(x, y)` gets the pixel under the finger. */
@@ -80,7 +92,7 @@ export function ScrubArea({ onPoint, onRelease, ...props }) {
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-2 * SLOP, 2 * SLOP]);
     return Gesture.Race(
-      reporting(sideways, ({ x, y }) => point(x, y), release, setDragging),
+      reporting(sideways, ({ x, y }) => point(x, y), release, setDragging).gesture,
       tap((x, y) => release(point(x, y))),
     );
   }, [point, release, setDragging]);

@@ -19,7 +19,7 @@ const EDGE = 2;
 export const overlaps = (a, b) =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
 
-export const boxAround = (x, y, radius) => ({
+const boxAround = (x, y, radius) => ({
   left: x - radius,
   top: y - radius,
   width: 2 * radius,

@@ -276,7 +276,8 @@ export function mapArgs(a, change) {
 /** Puts `replacement` for every occurrence of `target`, a symbol or any larger node. */
 export function substitute(a, target, replacement) {
   if (equals(a, target)) return replacement;
-  return a.key.includes(target.key) ? mapArgs(a, (arg) => substitute(arg, target, replacement)) : a;
+  const isInside = a.key.length > target.key.length && a.key.includes(target.key);
+  return isInside ? mapArgs(a, (arg) => substitute(arg, target, replacement)) : a;
 }
 
 /** Splits a product into [the factors without `x`, the factors with it]. */

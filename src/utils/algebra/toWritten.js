@@ -1,6 +1,7 @@
 // From the canonical tree to the shape a textbook prints: fractions, roots, and terms in their usual order.
 import { spend } from '../number/budget.js';
 import * as Q from '../number/rational.js';
+import { shortSort } from '../number/shortSort.js';
 import { FUNCTIONS } from '../expr/functions.js';
 import * as W from '../expr/written.js';
 import * as C from './canonical.js';
@@ -29,18 +30,6 @@ function factorRank(a) {
   return C.isInteger(C.exponentOf(a)) ? 3 : 5;
 }
 
-/** A stable sort in place. On a handful of items it is several times faster than the built-in one. */
-function sorted(items, compare) {
-  if (items.length > 8) return items.sort(compare);
-  for (let i = 1; i < items.length; i++) {
-    const item = items[i];
-    let place = i;
-    for (; place > 0 && compare(item, items[place - 1]) < 0; place--) items[place] = items[place - 1];
-    items[place] = item;
-  }
-  return items;
-}
-
 const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 const byFactorRank = (a, b) => factorRank(a) - factorRank(b) || byKey(a, b);
 const byTermRank = (a, b) => a.last - b.last || b.degree - a.degree || b.calls - a.calls || a.place - b.place;
@@ -63,7 +52,7 @@ function functionDegree(a) {
 export function orderTerms(sum) {
   if (C.isConstant(sum)) {
     const rank = (term) => (C.contains(term, C.I) ? 2 : C.looksNegative(term) && !sum.key.includes('#i') ? 1 : 0);
-    return sorted(sum.args.slice(), (a, b) => rank(a) - rank(b) || byKey(a, b));
+    return shortSort(sum.args.slice(), (a, b) => rank(a) - rank(b) || byKey(a, b));
   }
   const isPolynomialPart = (term) => C.isConstant(term) && sum.args.some((other) => degreeOf(other) < 0);
   const ranked = sum.args.map((term, place) => ({
@@ -73,7 +62,7 @@ export function orderTerms(sum) {
     degree: degreeOf(term),
     calls: functionDegree(term),
   }));
-  const terms = sorted(ranked, byTermRank).map(({ term }) => term);
+  const terms = shortSort(ranked, byTermRank).map(({ term }) => term);
   return terms.length === 2 && C.looksNegative(terms[0]) && !C.looksNegative(terms[1]) ? [terms[1], terms[0]] : terms;
 }
 
@@ -102,7 +91,7 @@ function mergedSurds(surds) {
 /** `whole` is a positive whole double or BigInt. */
 function product(whole, factors) {
   const parts = whole === 1 || whole === 1n ? [] : [W.literal(Q.of(whole))];
-  sorted(factors, byFactorRank);
+  shortSort(factors, byFactorRank);
   let surds = 0;
   while (surds < factors.length && isSurd(factors[surds])) surds++;
   if (surds) parts.push(...mergedSurds(factors.slice(0, surds)));

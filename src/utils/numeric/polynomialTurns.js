@@ -11,8 +11,9 @@ const plus = (p, q) => (p.length < q.length ? plus(q, p) : p.map((c, i) => c + (
 function times(p, q) {
   if (!p || p.length + q.length - 2 > MAX_DEGREE) return undefined;
   spend((p.length * q.length) / 8);
-  const product = new Array(p.length + q.length - 1).fill(0);
-  p.forEach((a, i) => q.forEach((b, j) => (product[i + j] += a * b)));
+  const product = [];
+  while (product.length < p.length + q.length - 1) product.push(0);
+  for (let i = 0; i < p.length; i++) for (let j = 0; j < q.length; j++) product[i + j] += p[i] * q[j];
   return product;
 }
 

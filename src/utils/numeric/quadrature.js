@@ -65,7 +65,7 @@ export function integrateLayout(tree, variable, { pieces, complete, gap }, toler
   const work = { tolerance, left: Math.min(MAX_VALUES, MAX_NODE_VISITS / nodes), cost: nodes / 32 };
 
   const parts = [];
-  for (const integrate of pieces.flatMap((piece) => partsOf(piece, integrand, work))) {
+  for (const integrate of [].concat(...pieces.map((piece) => partsOf(piece, integrand, work)))) {
     const part = integrate();
     if (part?.diverges) return { diverges: true, ends: [part] };
     parts.push(part);

@@ -1,5 +1,6 @@
 // Zeros of a continuous function, from its values at given points.
 import { spend } from '../number/budget.js';
+import { SHORT_LIST, shortSort } from '../number/shortSort.js';
 
 const MAX_STEPS = 800;
 const LOOP_COST = 0.25;
@@ -8,10 +9,11 @@ const WIDEST_BLUR = 0.1;
 
 export const samePoint = (a, b) => Math.abs(a - b) <= 1e-11 * Math.max(Math.abs(a), Math.abs(b));
 
-/** Sorted, without repeats. A typed array sorts without calling back, which is much faster on Hermes. */
+const byValue = (a, b) => a - b;
+
+/** Sorted, without repeats. A typed array sorts a long list without calling back, which is much faster on Hermes. */
 export function ascending(points) {
-  if (points.length < 2) return points.map((x) => x + 0);
-  const sorted = new Float64Array(points).sort();
+  const sorted = points.length > SHORT_LIST ? new Float64Array(points).sort() : shortSort(points.slice(), byValue);
   const result = [];
   for (let i = 0; i < sorted.length; i++) if (i === 0 || sorted[i] !== sorted[i - 1]) result.push(sorted[i] + 0);
   return result;

@@ -7,23 +7,24 @@ import { ascending } from './signChanges.js';
 // Uneven, so that no period of the integrand fits them.
 const UNEVEN_SHARES = [0.1913, 0.4377, 0.7129];
 const MAX_PANELS = 12000;
+const OUTER_TYPES = ['add', 'mul', 'neg', 'group'];
 const FAR = 1e12;
 const NARROWEST_PEAK = 1e-6;
 
 /** The zeros and turns of each polynomial inside the tree, such as 0.6 in 1/cosh(8000(x − 0.6)). */
 export function landmarksOf(tree, variable) {
-  function inside(node, isNested) {
-    if (!mentions(node, variable)) return [];
+  const found = [];
+  function search(node, isNested) {
+    if (!mentions(node, variable)) return;
     const p = floatCoefficients(node, variable);
-    if (!p)
-      return node.args.flatMap((arg) => inside(arg, isNested || !['add', 'mul', 'neg', 'group'].includes(node.type)));
-    if (!isNested) return [];
+    if (!p) node.args.forEach((arg) => search(arg, isNested || !OUTER_TYPES.includes(node.type)));
+    if (!p || !isNested) return;
     // The turns of its antiderivative are its zeros.
-    const antiderivative = [0, ...p.map((c, i) => c / (i + 1))];
-    if (p.length === 2) return [-p[0] / p[1]];
-    return [p, antiderivative].flatMap((q) => polynomialTurns(q, [-FAR, 0, FAR]));
+    if (p.length === 2) found.push(-p[0] / p[1]);
+    else for (const q of [p, [0, ...p.map((c, i) => c / (i + 1))]]) found.push(...polynomialTurns(q, [-FAR, 0, FAR]));
   }
-  return ascending(inside(tree, false).filter(Number.isFinite));
+  search(tree, false);
+  return ascending(found.filter(Number.isFinite));
 }
 
 /** `guide` is {landmarks, phases}. Returns undefined where there are too many waves to follow. */

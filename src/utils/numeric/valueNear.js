@@ -15,7 +15,9 @@ const ROUNDED_POINT = W.mul(POINT, W.num(1));
 
 function measureNear(tree, variable, x) {
   spend(MEASURE_COST);
-  return measure(tree, POINT.name, x, { [variable]: ROUNDED_POINT });
+  const where = {};
+  where[variable] = ROUNDED_POINT;
+  return measure(tree, POINT.name, x, where);
 }
 
 const isNoise = ({ value, error }) => Number.isFinite(error) && Math.abs(value) <= 4 * error;

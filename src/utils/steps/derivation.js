@@ -49,7 +49,8 @@ export function derive(start, { claim = 'equal', variable = 'x', where: letters 
 
     /** From here on the letter `name` stands for `tree` when steps are checked. */
     define(name, tree) {
-      where = { ...where, [name]: tree };
+      where = Object.assign({}, where);
+      where[name] = tree;
       return derivation;
     },
 

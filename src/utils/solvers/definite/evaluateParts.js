@@ -26,6 +26,7 @@ function cutAtJumps(part, variable) {
     .singular(antiderivative)
     .filter((x) => x > from.approx && x < to.approx && !Number.isFinite(valueNear(antiderivative, variable, x)));
   if (!search.isComplete() || jumps.length > MAX_PARTS) return [undefined];
+  if (jumps.length === 0) return [part];
   return cutAt(
     part,
     jumps.map((x) => ({ ...namePoint(x, antiderivative, variable), jump: true })),
@@ -53,7 +54,7 @@ function evaluate(part, variable) {
   const upper = lower && atEnd(part.found.antiderivative, variable, part.to, 'left');
   if (!upper) return undefined;
   const value = lower.value && upper.value && shortestForm(C.sub(upper.value, lower.value));
-  return { ...part, lower, upper, value };
+  return Object.assign({ lower, upper, value }, part);
 }
 
 /**
@@ -64,11 +65,12 @@ export function evaluateParts(pieces, variable) {
   const searched = [];
   function withAntiderivative(piece) {
     const earlier = searched.find(({ integrand }) => sameTree(integrand, piece.integrand));
-    const part = { ...piece, found: earlier ? earlier.found : findAntiderivative(piece.integrand, variable) };
+    const found = earlier ? earlier.found : findAntiderivative(piece.integrand, variable);
+    const part = { integrand: piece.integrand, from: piece.from, to: piece.to, found };
     searched.push(part);
     return part.found ? cutAtJumps(part, variable) : [undefined];
   }
-  const parts = pieces.flatMap(withAntiderivative);
+  const parts = [].concat(...pieces.map(withAntiderivative));
   if (parts.includes(undefined)) return undefined;
 
   const tooMany = parts.length > MAX_PARTS;

@@ -125,6 +125,9 @@ export function solveDefinite(problem) {
     values: diverges ? { diverges } : { value: approx },
     exact: exact && writeValue(exact),
     estimate,
-    viz: Math.abs(approx) === Infinity ? undefined : { kind: 'area', ...problem, value: approx, diverges, estimate },
+    viz:
+      Math.abs(approx) === Infinity
+        ? undefined
+        : { kind: 'area', tree, variable, lower, upper, value: approx, diverges, estimate },
   };
 }

@@ -25,11 +25,8 @@ function withoutBars(tree, variable, x) {
 
 /** `layout` comes from integralPieces. No part is open at both ends. */
 export function partsOf({ tree, variable, lower, upper }, { pieces, complete }) {
-  const name = ({ x, open }) => ({
-    ...([lower, upper].find(({ approx }) => approx === x) ?? namePoint(x, tree, variable)),
-    x,
-    open,
-  });
+  const pointAt = (x) => [lower, upper].find(({ approx }) => approx === x) ?? namePoint(x, tree, variable);
+  const name = ({ x, open }) => Object.assign({}, pointAt(x), { x, open });
   const joined = [];
   for (const { from, to } of pieces) {
     const integrand = ungroup(complete ? withoutBars(tree, variable, pointBetween(from.x, to.x)) : tree);

@@ -79,7 +79,7 @@ export function substituted(goal, { inner, integrand, range, method, introduce, 
   const part = solvePart(goal, integrand, range ?? rangeOf(inner, goal.range));
   if (!part) return undefined;
   const { plan } = part;
-  const inX = (terms) => terms.flatMap(back ?? ((term) => C.substitute(term, X, inner)));
+  const inX = (terms) => (back ? terms.flatMap(back) : terms.map((term) => C.substitute(term, X, inner)));
   const value = C.add(...inX(withOneFraction(C.termsOf(valueOf(part)), inner)));
   const isRoutine = plan.method === 'table' && plan.sentence && (method ?? 'substitution') === 'substitution';
   const leading = leadingMethod(method, [plan]);
@@ -94,7 +94,8 @@ export function substituted(goal, { inner, integrand, range, method, introduce, 
       // Integration by parts needs u for itself.
       const letter = sheet.freeLetter(letters ?? LETTERS.slice(plan.usesParts || sheet.inParts ? 1 : 0));
       const factor = C.mul(sheet.factor, part.coefficient);
-      const where = { ...sheet.where, [letter]: sheet.show(inner) };
+      const where = Object.assign({}, sheet.where);
+      where[letter] = sheet.show(inner);
       const next = sheet.changed({ letter, taken: [...sheet.taken, letter], where, factor });
       sheet.derivation.define(letter, where[letter]);
       introduce(sheet, next);

@@ -134,12 +134,12 @@ export function search(integrand) {
   let lastResorts = 0;
 
   function solve(f, range) {
-    const key = `${range}${f.key}`;
+    const key = range[0] === -Infinity && range[1] === Infinity ? f.key : `${range[0]},${range[1]}:${f.key}`;
     if (results.has(key)) return results.get(key);
     if (inProgress.has(f.key) || inProgress.size >= MAX_DEPTH) return undefined;
     spend(C.size(f) * 2);
     inProgress.add(f.key);
-    const goal = { f, range, solve: (g, within = range) => solve(g, within) };
+    const goal = { f, range, solve: (g, within = range) => solve(g, within), trials: undefined };
     const attempt = (technique) => ifDefined(() => technique(goal));
     const { usual, last } = ladderFor(f);
     let plan = firstFound(usual, attempt);

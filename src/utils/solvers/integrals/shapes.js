@@ -9,7 +9,7 @@ export const U = C.sym('u');
 
 const LOGS_AND_INVERSES = new Set(['ln', 'log', 'asin', 'acos', 'atan', 'asec', 'asinh', 'acosh', 'atanh']);
 
-export const hasX = (a) => a.key.includes(X.key);
+export const hasX = (a) => a.hasLetters && a.key.includes(X.key);
 export const backToX = (a) => C.substitute(a, U, X);
 export const isX = (a) => a.key === X.key;
 export const inverse = (a) => C.pow(a, C.MINUS_ONE);
@@ -28,11 +28,16 @@ export const isSumPower = (a) => C.baseOf(a).kind === 'add' && isCounting(powerO
 export function partsWhere(a, test, found = []) {
   if (!hasX(a)) return found;
   if (test(a) && !found.some((part) => part.key === a.key)) found.push(a);
-  for (const arg of a.args) partsWhere(arg, test, found);
+  for (let i = 0; i < a.args.length; i++) partsWhere(a.args[i], test, found);
   return found;
 }
 
-export const hasPart = (a, test) => hasX(a) && (test(a) || a.args.some((arg) => hasPart(arg, test)));
+export function hasPart(a, test) {
+  if (!hasX(a)) return false;
+  if (test(a)) return true;
+  for (let i = 0; i < a.args.length; i++) if (hasPart(a.args[i], test)) return true;
+  return false;
+}
 
 /** Top down: where `replacementOf` returns a node, that takes the part's place. */
 export const replaceParts = (a, replacementOf) =>
@@ -47,7 +52,8 @@ export const isPolynomial = (a) =>
 
 /** A product as [the factors that pass `test`, the others]. */
 export function separate(a, test) {
-  const factors = C.factorsOf(a);
+  if (a.kind !== 'mul') return test(a) ? [a, C.ONE] : [C.ONE, a];
+  const factors = a.args;
   const passed = factors.filter(test);
   if (passed.length === factors.length || !passed.length) return passed.length ? [a, C.ONE] : [C.ONE, a];
   return [C.mul(...passed), C.mul(...factors.filter((factor) => !passed.includes(factor)))];
@@ -81,8 +87,8 @@ export const smallest = (nodes) => nodes.reduce((best, node) => (C.size(node) < 
 
 /** The first answer that `attempt` gives for any item. */
 export function firstFound(items, attempt) {
-  for (const item of items) {
-    const found = attempt(item);
+  for (let i = 0; i < items.length; i++) {
+    const found = attempt(items[i]);
     if (found) return found;
   }
   return undefined;

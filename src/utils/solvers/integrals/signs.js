@@ -23,7 +23,8 @@ const FIXED_RANGES = {
 };
 
 const span = (values) => (values.some(Number.isNaN) ? ALL_REALS : [Math.min(...values), Math.max(...values)]);
-const times = (a, b) => span(a.flatMap((p) => b.map((q) => (p === 0 || q === 0 ? 0 : p * q))));
+const product = (p, q) => (p === 0 || q === 0 ? 0 : p * q);
+const times = (a, b) => span([product(a[0], b[0]), product(a[0], b[1]), product(a[1], b[0]), product(a[1], b[1])]);
 
 function powerRange([base, exponent], range) {
   if (!C.isNum(exponent)) {

@@ -68,13 +68,16 @@ export function substitute(goal, inner, integrand, { rule, method = 'substitutio
 
 function candidatesIn(f) {
   const isCandidate = (a) => a.kind === 'fn' || (a.kind === 'pow' && !C.isInteger(a.args[1]));
-  const found = new Map();
-  for (const part of partsWhere(f, (a) => a.kind === 'fn' || a.kind === 'pow')) {
-    for (const g of isCandidate(part) && part !== f ? [...part.args, part] : part.args)
-      if (hasX(g) && !isX(g) && !C.isFn(g, 'abs')) found.set(g.key, g);
+  const found = [];
+  function offer(g) {
+    if (hasX(g) && !isX(g) && !C.isFn(g, 'abs') && !found.some((known) => C.equals(known, g))) found.push(g);
   }
-  for (const factor of f.kind === 'mul' ? f.args : []) if (factor.kind === 'add') found.set(factor.key, factor);
-  return [...found.values()];
+  partsWhere(f, (a) => a.kind === 'fn' || a.kind === 'pow').forEach((part) => {
+    part.args.forEach(offer);
+    if (isCandidate(part) && part !== f) offer(part);
+  });
+  if (f.kind === 'mul') f.args.filter((factor) => factor.kind === 'add').forEach(offer);
+  return found;
 }
 
 /** Cancels factors that are equal but written differently: cot x and cos x/sin x, or 2x + 2 and x + 1. */
@@ -101,17 +104,11 @@ function divideBySlope(f, g) {
   return { g, slope, quotient: integrand, integrand: hasX(integrand) ? undefined : integrand };
 }
 
-const trials = new WeakMap();
-
-function trialsOf(goal) {
-  const { f } = goal;
-  if (!trials.has(goal))
-    trials.set(
-      goal,
-      candidatesIn(f).flatMap((g) => ifDefined(() => divideBySlope(f, g)) ?? []),
-    );
-  return trials.get(goal);
-}
+/** Kept on the goal, since several techniques ask. */
+const trialsOf = (goal) =>
+  (goal.trials ??= candidatesIn(goal.f)
+    .map((g) => ifDefined(() => divideBySlope(goal.f, g)))
+    .filter(Boolean));
 
 /** The trial once g = shift + scale·core has been solved for its core. */
 function solvedForCore({ g, slope, quotient }) {
@@ -147,7 +144,7 @@ export function innerDerivative(goal) {
   const exact = all.filter((trial) => trial.integrand && (!hasTrig(goal.f) || !isLinear(trial.g) || isStandard(trial)));
   if (!exact.length) return undefined;
   const isWider = ({ g, integrand }) => !integrand && exact.some((trial) => C.equals(trial.g, coreOf(g)?.core ?? g));
-  const wider = all.filter(isWider).flatMap((trial) => solvedForCore(trial) ?? []);
+  const wider = all.filter(isWider).map(solvedForCore).filter(Boolean);
   return easiestFirst(goal, [...exact, ...wider.filter(({ integrand }) => isTermwise(integrand))]);
 }
 
@@ -173,9 +170,7 @@ export function awkwardBracket(goal) {
 /** Any inner function, where the x that is left can be written in terms of it. */
 export function anyInner(goal) {
   const isWorthTrying = ({ g, integrand }) => !integrand && !isRoot(g) && !isLinear(g) && !isPowerOfX(g);
-  const options = trialsOf(goal)
-    .filter(isWorthTrying)
-    .flatMap((trial) => solvedForCore(trial) ?? []);
+  const options = trialsOf(goal).filter(isWorthTrying).map(solvedForCore).filter(Boolean);
   return easiestFirst(
     goal,
     options.filter(({ integrand }) => difficulty(integrand) < difficulty(goal.f)),

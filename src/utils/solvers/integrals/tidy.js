@@ -5,7 +5,7 @@ import { hasX } from './shapes.js';
 import { mergeLogarithms, simplifyArguments, simplifyLogarithms } from './tidyCalls.js';
 import { removeJumps, undoInverses, useIdentities } from './tidyTrig.js';
 
-const dropConstants = (a) => C.add(...C.termsOf(a).filter(hasX));
+const dropConstants = (a) => (a.kind === 'add' && a.args.every(hasX) ? a : C.add(...C.termsOf(a).filter(hasX)));
 
 const STAGES = [
   ['integral.tidy.identities', (value) => useIdentities(undoInverses(value))],
@@ -23,8 +23,9 @@ const WITHIN_SEARCH = STAGES.slice(0, 5);
 export function tidyStages(value, range, integrand, stages = STAGES) {
   const found = [];
   let current = value;
+  const context = { range, integrand };
   for (const [rule, change] of stages) {
-    const next = change(current, { range, integrand });
+    const next = change(current, context);
     if (!C.equals(next, current)) found.push({ rule, value: next });
     current = next;
   }

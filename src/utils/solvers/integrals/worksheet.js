@@ -1,7 +1,7 @@
 // Writes a plan into a derivation. The line is always `done + factor · (the piece being worked on)`.
 import * as C from '../../algebra/canonical.js';
 import { orderTerms, toWritten } from '../../algebra/toWritten.js';
-import { collect, mapArgs, mentions, plugIn } from '../../expr/traverse.js';
+import { mapArgs, mentions, plugIn } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 
 const SURD = /p\(\d+,1\/2\)/;
@@ -25,17 +25,27 @@ const ARRANGEMENT = new Set(['add', 'mul', 'neg', 'group']);
 
 const AS_POWERS = { sqrt: ['pow', 'div', 1, 2], cbrt: ['pow', 'div', 1, 3], exp: ['pow', 'e'] };
 
-const ingredients = (tree) =>
-  collect(tree, (node) => !ARRANGEMENT.has(node.type))
-    .flatMap((node) => AS_POWERS[node.name] ?? node.name ?? node.value?.n ?? node.type)
-    .sort()
-    .join();
+function ingredients(tree, found = []) {
+  if (tree.type === 'fn' && AS_POWERS[tree.name]) found.push(...AS_POWERS[tree.name]);
+  else if (!ARRANGEMENT.has(tree.type)) found.push(tree.name ?? tree.value?.n ?? tree.type);
+  for (let i = 0; i < tree.args.length; i++) ingredients(tree.args[i], found);
+  return found;
+}
 
 /**
  * Whether two written trees differ only in order, brackets and the way a root is written, which is not worth a
  * step.
  */
-export const looksAlike = (a, b) => ingredients(a) === ingredients(b);
+export function looksAlike(a, b) {
+  const wanted = ingredients(a);
+  const left = ingredients(b);
+  function take(item) {
+    const place = left.indexOf(item);
+    if (place >= 0) left[place] = undefined;
+    return place >= 0;
+  }
+  return wanted.length === left.length && wanted.every(take);
+}
 
 export const termsInOrder = (a) => (a.kind === 'add' ? orderTerms(a) : [a]);
 
@@ -64,7 +74,7 @@ export function worksheet(derivation, { letter, taken = [letter], where = {}, do
     return written;
   }
   function setLine(rule, params, terms, options) {
-    const line = [...done, ...terms];
+    const line = done.length ? [...done, ...terms] : terms;
     derivation.step(rule, shown(params), line.length ? W.add(...line) : W.num(0), options);
   }
 
@@ -88,7 +98,7 @@ export function worksheet(derivation, { letter, taken = [letter], where = {}, do
     },
     freeLetter: (choices) => choices.find((choice) => !taken.includes(choice)) ?? `${choices[0]}${taken.length}`,
     changed: (changes, other = derivation) =>
-      worksheet(other, { letter, taken, where, done, factor, inParts, ...changes }),
+      worksheet(other, Object.assign({ letter, taken, where, done, factor, inParts }, changes)),
 
     /** Parameters may be canonical nodes, here and in every step of a worksheet. */
     note: (rule, params, math, options) => derivation.note(rule, shown(params), math, options),

@@ -11,7 +11,7 @@ const entry = (slot, expression = '') => ({ slot, expression, visible: true });
 
 export const initialGraph = { functions: [entry(0)], ...HOME_VIEW, evalX: '', evalSlot: 0 };
 
-/** Shows these expressions on the Graph tab, keeping the student's own where there is room. */
+/** Adds these expressions to the Graph tab as far as there is room. The student's own always stay. */
 export const plotExpressions = (texts) => ({ type: 'graph/plot', texts });
 export const addFunction = () => ({ type: 'graph/add' });
 export const editFunction = (slot, expression) => ({ type: 'graph/edit', slot, expression });
@@ -27,11 +27,18 @@ function withAdded(functions, expression) {
   return slot === undefined ? functions : [...functions, entry(slot, expression)];
 }
 
+const isPlotted = (functions, text) => functions.some(({ expression }) => expression === text);
+
 function withPlotted(functions, texts) {
-  const wanted = [...new Set(texts)].slice(0, MAX_FUNCTIONS);
-  const own = functions.filter(({ expression }) => expression.trim() && !wanted.includes(expression));
-  return wanted.reduce(withAdded, own.slice(Math.max(0, own.length + wanted.length - MAX_FUNCTIONS)));
+  const own = functions
+    .filter(({ expression }) => expression.trim())
+    .map((f) => (texts.includes(f.expression) ? { ...f, visible: true } : f));
+  return texts.reduce((all, text) => (isPlotted(all, text) ? all : withAdded(all, text)), own);
 }
+
+/** Whether `action` asked to plot something that `graph`, the state after it, had no room for. */
+export const leftOutAPlot = (graph, action) =>
+  action.type === 'graph/plot' && !action.texts.every((text) => isPlotted(graph.functions, text));
 
 export function graphReducer(graph, action) {
   const { functions } = graph;

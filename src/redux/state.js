@@ -1,5 +1,5 @@
 // The whole state and its reducer.
-import { graphReducer, initialGraph, isGraphState, plotExpressions } from './graph.js';
+import { graphReducer, initialGraph, isGraphState, leftOutAPlot, plotExpressions } from './graph.js';
 import { bookmarks, favorites } from './marks.js';
 import { sessionsReducer } from './sessions.js';
 import { initialSettings, isSettings, mergeSettings, settingsReducer } from './settings.js';
@@ -32,11 +32,13 @@ export function rootReducer(state, action) {
   if (action.type === 'storage/recover') {
     return { ...state, [action.name]: RECORD_SLICES[action.name].merge(action.stored, state[action.name]) };
   }
+  const next = Object.fromEntries(
+    Object.entries(RECORD_SLICES).map(([name, { reducer }]) => [name, reducer(state[name], action)]),
+  );
+  const noticeAction = leftOutAPlot(next.graph, action) ? showNotice('graphFull') : action;
   return {
-    ...Object.fromEntries(
-      Object.entries(RECORD_SLICES).map(([name, { reducer }]) => [name, reducer(state[name], action)]),
-    ),
+    ...next,
     sessions: sessionsReducer(state.sessions, action),
-    notices: noticesReducer(state.notices, action),
+    notices: noticesReducer(state.notices, noticeAction),
   };
 }

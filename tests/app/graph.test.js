@@ -7,6 +7,7 @@ import {
   plotExpressions,
   removeFunction,
 } from '../../src/redux/graph.js';
+import { rootReducer } from '../../src/redux/state.js';
 import { shareText } from '../../src/utils/platform/sharing.js';
 import { openApp, press, spokenIn, type } from './support.js';
 
@@ -56,16 +57,10 @@ describe('the Graph tab', () => {
 describe("the graph's state", () => {
   const full = graphReducer(initialGraph, plotExpressions(['1', '2', '3', '4', '5', '6']));
 
-  test('holds six functions, and the oldest make room for those that a solution plots', () => {
+  test('holds six functions, and a solution's plots never push out the student's own', () => {
     expect(graphReducer(full, addFunction()).functions).toHaveLength(6);
-    expect(expressionsOf(graphReducer(full, plotExpressions(['x', '4', '2x'])))).toEqual([
-      '3',
-      '5',
-      '6',
-      'x',
-      '4',
-      '2x',
-    ]);
+    const state = rootReducer({ graph: full, sessions: [], notices: [] }, plotExpressions(['x', '4']));
+    expect([state.graph.functions, state.notices]).toEqual([full.functions, ['graphFull']]);
   });
 
   test('a removed function frees its colour, and the others keep theirs', () => {

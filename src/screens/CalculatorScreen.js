@@ -1,11 +1,20 @@
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Examples } from '../components/inputs/Examples.js';
 import { ProblemForm } from '../components/inputs/ProblemForm.js';
 import { AnswerCheck } from '../components/solution/AnswerCheck.js';
 import { Solution } from '../components/solution/Solution.js';
-import { AppText, Chips, IconButton, Pane, Screen, useScrolling, useTwoPanes } from '../components/ui/index.js';
+import {
+  AppText,
+  Chips,
+  IconButton,
+  Pane,
+  Screen,
+  useLatest,
+  useScrolling,
+  useTwoPanes,
+  useWording,
+} from '../components/ui/index.js';
 import { useDispatch, useSlice } from '../redux/Store.js';
 import { plotExpressions } from '../redux/graph.js';
 import { findCalculator, findModule } from '../utils/calculators/registry.js';
@@ -15,7 +24,7 @@ import { calculatorParams } from './routes.js';
 import { useCalculator } from './useCalculator.js';
 
 function Workspace({ calculator, picker, draft, setDraft, onOffer }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const twoPanes = useTwoPanes();
   const { revealMode } = useSlice('settings');
   const [paneProps, keepInView] = useScrolling();
@@ -26,10 +35,10 @@ function Workspace({ calculator, picker, draft, setDraft, onOffer }) {
   );
   const isEmpty = calculator.fields.every(({ name, kind }) => kind === 'choice' || isBlank(inputs[name]));
 
-  function onSolve() {
+  const onSolve = useCallback(() => {
     Keyboard.dismiss();
     submit();
-  }
+  }, [submit]);
 
   const solution = solved.solution && (
     <Solution
@@ -72,19 +81,39 @@ function carriedOver(from, to, { inputs, locale }) {
   return { inputs: Object.fromEntries(shared.map(({ name }) => [name, inputs[name]])), locale };
 }
 
-function Calculator({ first, firstDraft, navigation, onBack }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const [calculator, setCalculator] = useState(first);
-  const [drafts, setDrafts] = useState({ [first.key]: firstDraft });
-  const draft = drafts[calculator.key];
-  const module = findModule(calculator.key);
+const TypePicker = memo(function TypePicker({ value, onChange }) {
+  const { t } = useWording();
+  const options = findModule(value).calculators.map(({ key, titleKey }) => ({ value: key, label: t(titleKey) }));
+  return <Chips label={t('ui.calculator.type')} options={options} value={value} onChange={onChange} />;
+});
 
-  function pick(key) {
+/** Keeps what was typed in each of a module's calculators. It lies below the top bar, which typing then leaves alone. */
+function Drafts({ calculator, firstDraft, onPick, onOffer }) {
+  const [drafts, setDrafts] = useState({ [calculator.key]: firstDraft });
+  const draft = drafts[calculator.key];
+
+  const pick = useLatest((key) => {
     const next = findCalculator(key);
     setDrafts({ [key]: carriedOver(calculator, next, draft), ...drafts });
-    setCalculator(next);
-  }
+    onPick(next);
+  });
+
+  return (
+    <Workspace
+      key={calculator.key}
+      calculator={calculator}
+      picker={<TypePicker value={calculator.key} onChange={pick} />}
+      draft={draft}
+      setDraft={(next) => setDrafts((all) => ({ ...all, [calculator.key]: next }))}
+      onOffer={onOffer}
+    />
+  );
+}
+
+function Calculator({ first, firstDraft, navigation, onBack }) {
+  const { t } = useWording();
+  const dispatch = useDispatch();
+  const [calculator, setCalculator] = useState(first);
 
   const onOffer = useCallback(
     ({ plot, calculator: key, inputs }) => {
@@ -95,7 +124,6 @@ function Calculator({ first, firstDraft, navigation, onBack }) {
     [navigation, dispatch],
   );
 
-  const options = module.calculators.map(({ key, titleKey }) => ({ value: key, label: t(titleKey) }));
   const actions = (
     <>
       <FavoriteStar entry={calculator} />
@@ -107,22 +135,15 @@ function Calculator({ first, firstDraft, navigation, onBack }) {
     </>
   );
   return (
-    <Screen title={t(module.titleKey)} onBack={onBack} actions={actions}>
-      <Workspace
-        key={calculator.key}
-        calculator={calculator}
-        picker={<Chips label={t('ui.calculator.type')} options={options} value={calculator.key} onChange={pick} />}
-        draft={draft}
-        setDraft={(next) => setDrafts((all) => ({ ...all, [calculator.key]: next }))}
-        onOffer={onOffer}
-      />
+    <Screen title={t(findModule(calculator.key).titleKey)} onBack={onBack} actions={actions}>
+      <Drafts calculator={calculator} firstDraft={firstDraft} onPick={setCalculator} onOffer={onOffer} />
     </Screen>
   );
 }
 
 /** The one screen for every calculator. Its params are the module, the sub-type, and either inputs or a session's id. */
 export function CalculatorScreen({ route, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { module, subType, session: sessionId, ...inputs } = route.params;
   const session = useSlice('sessions').find(({ id }) => id === sessionId);
   const calculator = findCalculator(`${module}/${subType}`);

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Canvas } from '../components/graph/Canvas.js';
 import { Evaluation } from '../components/graph/Evaluation.js';
@@ -47,8 +46,8 @@ function useActions() {
 }
 
 export function GraphScreen() {
-  const { t } = useTranslation();
   const wording = useWording();
+  const { t } = wording;
   const { height } = useWindowDimensions();
   const twoPanes = useTwoPanes();
   const actions = useActions();

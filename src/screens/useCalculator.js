@@ -1,8 +1,10 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useWording } from '../components/ui/index.js';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useLatest, useWording } from '../components/ui/index.js';
 import { useDispatch, useSlice } from '../redux/Store.js';
 import { saveSession } from '../redux/sessions.js';
 import { readInputs, solve } from '../utils/calculators/run.js';
+
+const WARM_UP_AFTER_MS = 500;
 
 /** The inputs that are this calculator's, with a choice that the settings make filled in. */
 function ownInputs({ fields }, inputs, settings) {
@@ -15,9 +17,18 @@ function solvedIfValid(calculator, inputs, locale) {
   return valid ? { values, solution: solve(calculator, values) } : undefined;
 }
 
+/** A solver's first run is several times slower than later ones, so it is spent on an example while the form is read. */
+function useWarmSolver(calculator) {
+  useEffect(() => {
+    const timer = setTimeout(solvedIfValid, WARM_UP_AFTER_MS, calculator, calculator.examples[0], 'en');
+    return () => clearTimeout(timer);
+  }, [calculator]);
+}
+
 /**
  * One calculator's form and solution. `draft` is {inputs, locale?, reopened?}, kept by the screen so that it survives
  * a change of calculator; `locale` is set where the inputs were written in another language's notation.
+ * The functions returned never change, so typing redraws neither the other fields nor the solution.
  */
 export function useCalculator(calculator, draft, setDraft) {
   const settings = useSlice('settings');
@@ -29,19 +40,20 @@ export function useCalculator(calculator, draft, setDraft) {
   const [solved, setSolved] = useState(() =>
     draft.reopened ? { ...solvedIfValid(calculator, inputs, locale), inputs, count: 0 } : { count: 0 },
   );
+  useWarmSolver(calculator);
 
   function show(problemInputs, problemLocale, outcome) {
     if (!outcome) return;
     setSolved({ ...outcome, inputs: problemInputs, locale: problemLocale, count: solved.count + 1 });
     const math = outcome.solution.results[0]?.math;
-    dispatch(
-      saveSession({
-        calculatorKey: calculator.key,
-        inputs: problemInputs,
-        locale: problemLocale,
-        resultSummary: math ? wording.text(math) : '',
-      }),
-    );
+    const save = saveSession({
+      calculatorKey: calculator.key,
+      inputs: problemInputs,
+      locale: problemLocale,
+      resultSummary: math ? wording.text(math) : '',
+    });
+    // The history is out of sight, so it is redrawn after the solution.
+    startTransition(() => dispatch(save));
   }
 
   function solveWith(base, changes, notation) {
@@ -50,13 +62,6 @@ export function useCalculator(calculator, draft, setDraft) {
     show(next, notation, solvedIfValid(calculator, next, notation));
   }
 
-  // Stable, so that typing does not redraw the solution below.
-  const latest = useRef(undefined);
-  useEffect(() => {
-    latest.current = (changes) => solveWith(solved.inputs, changes, solved.locale ?? locale);
-  });
-  const solveVariant = useCallback((changes) => latest.current(changes), []);
-
   const outdated =
     Boolean(solved.solution) && calculator.fields.some(({ name }) => solved.inputs[name] !== inputs[name]);
   return {
@@ -64,12 +69,14 @@ export function useCalculator(calculator, draft, setDraft) {
     reading,
     solved,
     outdated,
-    solveVariant,
-    submit: () => show(inputs, locale, { values: reading.values, solution: solve(calculator, reading.values) }),
-    change({ name, kind }, text) {
+    solveVariant: useLatest((changes) => solveWith(solved.inputs, changes, solved.locale ?? locale)),
+    submit: useLatest(() =>
+      show(inputs, locale, { values: reading.values, solution: solve(calculator, reading.values) }),
+    ),
+    change: useLatest(({ name, kind }, text) => {
       if (kind !== 'choice') setDraft({ inputs: { ...draft.inputs, [name]: text } });
       else if (solved.solution && !outdated) solveWith(inputs, { [name]: text }, locale);
       else setDraft({ inputs: { ...draft.inputs, [name]: text }, locale: draft.locale });
-    },
+    }),
   };
 }

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as W from '../../utils/expr/written.js';
 import { announce } from '../../utils/platform/announce.js';
@@ -9,8 +8,8 @@ import { roundStep, snapTo } from '../../utils/plot/ticks.js';
 import { traceLabels } from '../../utils/plot/traceLabels.js';
 import { coordinate } from '../../utils/solvers/graph/decimals.js';
 import { describePoints } from '../../utils/solvers/graph/summary.js';
-import { Curve, Dots, Grid, Handle, Line, Marker, Plot, useLatest } from '../plot/index.js';
-import { radius, useTheme, useWording } from '../ui/index.js';
+import { Curve, Dots, Grid, Handle, Line, Marker, Plot } from '../plot/index.js';
+import { radius, useLatest, useTheme, useWording } from '../ui/index.js';
 import { PanControls } from './PanControls.js';
 import { Toolbar } from './Toolbar.js';
 import { useMovingView } from './useMovingView.js';
@@ -29,9 +28,8 @@ export function Canvas({
   onEvaluate,
   style,
 }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { spoken } = useWording();
+  const { t, spoken } = useWording();
   const { shown, sampled, move, end, jump } = useMovingView(view, onView);
   const { trace, evaluate, drag } = useTrace(evaluation, { view: shown, onJump: jump, onEvaluate });
   const [chosen, setChosen] = useState();

@@ -1,5 +1,4 @@
 import { Fragment, memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as W from '../../utils/expr/written.js';
 import { remarksOn } from '../../utils/notation/solutionText.js';
@@ -8,7 +7,7 @@ import { TextEditor } from '../inputs/TextEditor.js';
 import { Content, MathLabel, Sentence } from '../math/index.js';
 import { Swatch } from '../plot/index.js';
 import { Step } from '../solution/Step.js';
-import { AppText, Button, Card, Chips, Column } from '../ui/index.js';
+import { AppText, Button, Card, Chips, Column, useWording } from '../ui/index.js';
 import { X_FIELD } from './useGraph.js';
 
 const FIELD = { ...X_FIELD, symbol: W.sym('x') };
@@ -25,7 +24,7 @@ const optionFor = ({ slot, name }) => ({
 });
 
 function Outcome({ solution }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState(false);
   const { results, steps } = solution;
   return (
@@ -59,7 +58,7 @@ function Outcome({ solution }) {
 
 /** "Evaluate at x": the value, the slope and the tangent of one of `curves`. Calls `onChange(slot, text)`. */
 export const Evaluation = memo(function Evaluation({ curves, evaluation: { curve, text, error, solution }, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const title = t('graph.evaluate.title');
   return (
     <Card title={title}>

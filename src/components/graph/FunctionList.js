@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { parse } from '../../utils/expr/parse.js';
 import { msg } from '../../utils/expr/message.js';
 import { MathLabel } from '../math/index.js';
@@ -13,8 +12,7 @@ const EXAMPLES = ['x^2 - 2x - 3', '3sin(x)', '1/x', 'e^x', '√(25 - x^2)'].map(
 
 /** The functions, up to `limit` of them, with examples to tap while there are none. */
 export function FunctionList({ rows, limit, onAdd, onPick, ...rowProps }) {
-  const { t } = useTranslation();
-  const { text, spoken } = useWording();
+  const { t, text, spoken } = useWording();
   const [added, setAdded] = useState(false);
   const isEmpty = rows.every(({ expression }) => expression === '');
 

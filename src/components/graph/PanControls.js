@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { msg } from '../../utils/expr/message.js';
 import { viewEnd } from '../../utils/solvers/graph/summary.js';
@@ -23,7 +22,7 @@ function PanControl({ label, min, max, onShift, style }) {
 
 /** Panning for arrow keys and screen readers: two unseen strips along the plot's edges, which touches pass through. */
 export const PanControls = memo(function PanControls({ view: { xMin, xMax, yMin, yMax }, onJump }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const shift = (across, down) => onJump({ from: [across, down], to: [0, 0] });
   return (
     <>

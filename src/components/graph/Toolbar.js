@@ -1,13 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Directed, IconButton, space, useTheme } from '../ui/index.js';
+import { Directed, IconButton, space, useTheme, useWording } from '../ui/index.js';
 
 const ZOOM = 2;
 
 /** Steps through the marked points, and zooms. `onStep` and `onFit` are left out where there is nothing to act on. */
 export const Toolbar = memo(function Toolbar({ onStep, onJump, onFit, onReset }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   return (
     <Directed style={[styles.bar, { borderColor: colors.border }]}>

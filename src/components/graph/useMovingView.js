@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { moveView } from '../../utils/plot/viewport.js';
-import { useLatest, useSettled } from '../plot/index.js';
+import { useSettled } from '../plot/index.js';
+import { useLatest } from '../ui/index.js';
 
 const RESAMPLE_MS = 80;
 const RESAMPLE_AT_LEAST_MS = 300;

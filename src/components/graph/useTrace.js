@@ -2,8 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { numberMarks } from '../../utils/number/locale.js';
 import { moveToShow } from '../../utils/plot/viewport.js';
 import { traceAt } from '../../utils/solvers/graph/trace.js';
-import { useLatest } from '../plot/index.js';
-import { useWording } from '../ui/index.js';
+import { useLatest, useWording } from '../ui/index.js';
 
 /**
  * The point that is being evaluated. `drag(x)` moves it in doubles only, and the exact solve waits for

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readInputs } from '../../utils/calculators/run.js';
 import { Content } from '../math/index.js';
@@ -7,9 +6,8 @@ import { AppText, Column, Touchable, mathSize, radius, space, useTheme, useWordi
 
 /** Problems to tap. They are written in English notation, whatever the language. */
 export function Examples({ calculator, onPick }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { spoken } = useWording();
+  const { t, spoken } = useWording();
   const examples = useMemo(
     () =>
       calculator.examples.map((inputs) => ({

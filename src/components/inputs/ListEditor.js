@@ -17,7 +17,6 @@ export function ListEditor({ field, label, text, value, error, onChange }) {
         label={label}
         value={text}
         invalid={Boolean(error)}
-
         onChangeText={onChange}
         style={[styles.box, { height: HEIGHT * fontScale }]}
       />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import * as W from '../../utils/expr/written.js';
 import { MathLabel } from '../math/index.js';
@@ -55,9 +54,8 @@ const keepFocus = (event) => event.preventDefault();
 
 /** The row of keys above the keyboard, which has no minus on some phones and no root on any. */
 export function MathKeys({ names, onInsert }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { spoken } = useWording();
+  const { t, spoken } = useWording();
   return (
     <Directed
       role="toolbar"

@@ -1,7 +1,7 @@
-import { useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { msg } from '../../utils/expr/message.js';
-import { Directed, TOUCH_TARGET, space, useTheme, useWording } from '../ui/index.js';
+import { Directed, TOUCH_TARGET, space, useLatest, useTheme, useWording } from '../ui/index.js';
 import { MathInput } from './MathInput.js';
 
 const FONT_SIZE = 16;
@@ -17,50 +17,66 @@ function columnWidth(rows, column, fontScale) {
   return Math.max(TOUCH_TARGET, length * CHARACTER_WIDTH * fontScale + 2 * PADDING + 2);
 }
 
-/** One box for each entry. `bad` is the {row, column} to mark, counted from 1, and `invalid` marks the whole grid. */
-export function MatrixCells({ name, label, rows, bad, invalid, onChangeCell, onSubmit }) {
+/** `row` and `column` count from 0. */
+const Cell = memo(function Cell({ name, label, row, column, value, width, isBad, isLast, invalid, ...handlers }) {
+  const { onBox, onChange, onNext, onSubmit } = handlers;
   const { colors, fontScale } = useTheme();
   const { text } = useWording();
-  const boxes = useRef([]);
+  const height = Math.max(TOUCH_TARGET, (LINE_HEIGHT + space.sm) * fontScale);
+  const look = {
+    flexBasis: width,
+    width,
+    maxWidth: Math.max(width, WIDEST_SHARE),
+    height: height + 1,
+    paddingVertical: (height - LINE_HEIGHT * fontScale) / 2 - 1,
+  };
+  return (
+    <MathInput
+      ref={(box) => onBox([row, column], box)}
+      testID={`field-${name}-${row + 1}-${column + 1}`}
+      label={text(msg('matrix.grid.cell', { name: label, row: row + 1, column: column + 1 }))}
+      value={value}
+      invalid={isBad || invalid}
+      // A one-line box would turn the line breaks of a pasted block into spaces.
+      multiline
+      scrollEnabled={false}
+      selectTextOnFocus
+      submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+      // The web build knows only this older name for it.
+      blurOnSubmit
+      enterKeyHint={isLast ? 'done' : 'next'}
+      onSubmitEditing={() => (isLast ? onSubmit() : onNext([row, column]))}
+      onChangeText={(typed) => onChange([row, column], typed)}
+      style={[styles.cell, look, isBad && [styles.bad, { backgroundColor: colors.dangerSoft }]]}
+    />
+  );
+});
+
+/** One box for each entry. `bad` is the {row, column} to mark, counted from 1, and `invalid` marks the whole grid. */
+export function MatrixCells({ name, label, rows, bad, invalid, onChangeCell, onSubmit }) {
+  const { fontScale } = useTheme();
+  const boxes = useRef({});
   const width = rows[0].length;
   const widths = rows[0].map((_, column) => columnWidth(rows, column, fontScale));
-  const height = Math.max(TOUCH_TARGET, (LINE_HEIGHT + space.sm) * fontScale);
+  // These never change, so a keystroke redraws only its own cell.
+  const handlers = {
+    onBox: useCallback((place, box) => {
+      boxes.current[place] = box;
+    }, []),
+    onChange: useLatest(onChangeCell),
+    onNext: useLatest(([row, column]) => boxes.current[column + 1 < width ? [row, column + 1] : [row + 1, 0]].focus()),
+    onSubmit: useLatest(onSubmit),
+  };
 
-  function cell(value, i, j) {
-    const index = i * width + j;
-    const isLast = index === rows.length * width - 1;
-    const isBad = bad?.row === i + 1 && bad.column === j + 1;
-    const look = {
-      flexBasis: widths[j],
-      width: widths[j],
-      maxWidth: Math.max(widths[j], WIDEST_SHARE),
-      height: height + 1,
-      paddingVertical: (height - LINE_HEIGHT * fontScale) / 2 - 1,
-    };
-    return (
-      <MathInput
-        key={j}
-        ref={(box) => {
-          boxes.current[index] = box;
-        }}
-        testID={`field-${name}-${i + 1}-${j + 1}`}
-        label={text(msg('matrix.grid.cell', { name: label, row: i + 1, column: j + 1 }))}
-        value={value}
-        invalid={isBad || invalid}
-        // A one-line box would turn the line breaks of a pasted block into spaces.
-        multiline
-        scrollEnabled={false}
-        selectTextOnFocus
-        submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-        // The web build knows only this older name for it.
-        blurOnSubmit
-        enterKeyHint={isLast ? 'done' : 'next'}
-        onSubmitEditing={isLast ? () => onSubmit?.() : () => boxes.current[index + 1].focus()}
-        onChangeText={(typed) => onChangeCell([i, j], typed)}
-        style={[styles.cell, look, isBad && [styles.bad, { backgroundColor: colors.dangerSoft }]]}
-      />
-    );
-  }
+  const cell = (value, row, column) => (
+    <Cell
+      key={column}
+      {...{ name, label, row, column, value, invalid, ...handlers }}
+      width={widths[column]}
+      isBad={bad?.row === row + 1 && bad.column === column + 1}
+      isLast={row === rows.length - 1 && column === width - 1}
+    />
+  );
 
   return (
     <Directed testID={`field-${name}`} role="group" aria-label={label} style={width > 5 && styles.wide}>

@@ -1,21 +1,19 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { cellsInView, changed, gridFromText, withCellText, withZeros } from '../../utils/calculators/matrixGrid.js';
 import { MAX_MATRIX_SIZE } from '../../utils/calculators/matrixText.js';
 import { msg } from '../../utils/expr/message.js';
-import { AppText, Button, Column, Row, Stepper, space, useTheme, useWording } from '../ui/index.js';
+import { AppText, Button, Column, Row, Stepper, space, useLatest, useTheme, useWording } from '../ui/index.js';
 import { MathInput } from './MathInput.js';
 import { MatrixCells } from './MatrixCells.js';
 
 const TEXT_HEIGHT = 160;
 
 /** One picker for a square matrix, unless a paste or another calculator has left it oblong. */
-function SizePickers({ field, label, grid, onResize }) {
-  const { t } = useTranslation();
-  const { text } = useWording();
+const SizePickers = memo(function SizePickers({ field, label, onResize, ...size }) {
+  const { t, text } = useWording();
   const pickers =
-    field.square && grid.height === grid.width
+    field.square && size.height === size.width
       ? [{ id: 'size', title: t('matrix.grid.size'), sides: ['height', 'width'] }]
       : [
           { id: 'rows', title: t('matrix.grid.rows'), sides: ['height'] },
@@ -29,20 +27,20 @@ function SizePickers({ field, label, grid, onResize }) {
       <Stepper
         testID={`${id}-${field.name}`}
         label={text(msg('solution.labelled', { label, value: title }))}
-        value={grid[sides[0]]}
+        value={size[sides[0]]}
         min={1}
         max={MAX_MATRIX_SIZE}
-        onChange={(size) => onResize(Object.fromEntries(sides.map((side) => [side, size])))}
+        onChange={(length) => onResize(Object.fromEntries(sides.map((side) => [side, length])))}
       />
     </Column>
   ));
-}
+});
 
 /** Size pickers and a grid of cells. A paste that is no rectangle stays as text, to be mended or dropped. */
 export function MatrixEditor({ field, label, text, error, onChange, onSubmit }) {
-  const { t } = useTranslation();
   const { fontScale } = useTheme();
   const wording = useWording();
+  const { t } = wording;
   const { locale } = wording.format;
   const [edited, setEdited] = useState(() => gridFromText('', locale));
   const [mending, setMending] = useState(false);
@@ -53,6 +51,8 @@ export function MatrixEditor({ field, label, text, error, onChange, onSubmit }) 
     setMending(false);
     onChange(next.text);
   }
+
+  const resize = useLatest((size) => show(changed(grid, size)));
 
   function mend(typed) {
     setMending(true);
@@ -87,7 +87,7 @@ export function MatrixEditor({ field, label, text, error, onChange, onSubmit }) 
   return (
     <Column>
       <Row>
-        <SizePickers field={field} label={label} grid={grid} onResize={(size) => show(changed(grid, size))} />
+        <SizePickers field={field} label={label} height={grid.height} width={grid.width} onResize={resize} />
       </Row>
       <MatrixCells
         name={field.name}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { UNITS_PER_EM } from '../../utils/notation/typeset/index.js';
 import { useTheme } from '../ui/index.js';
@@ -24,7 +25,7 @@ export function MathGlyphs({ drawing, size, x = 0, y = 0, color, halo }) {
 }
 
 /** A drawing in an Svg of its own size. */
-export function MathSvg({ drawing, size, color, style }) {
+export const MathSvg = memo(function MathSvg({ drawing, size, color, style }) {
   const scale = size / UNITS_PER_EM;
   const [width, height] = [drawing.width, drawing.height + drawing.depth].map((length) =>
     Math.ceil(length * scale + 2 * BLEED),
@@ -34,4 +35,4 @@ export function MathSvg({ drawing, size, color, style }) {
       <MathGlyphs drawing={drawing} size={size} color={color} x={BLEED} y={BLEED + drawing.height * scale} />
     </Svg>
   );
-}
+});

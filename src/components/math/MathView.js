@@ -1,7 +1,7 @@
-import { memo, useMemo, useState } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { memo, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
 import { UNITS_PER_EM, typeset } from '../../utils/notation/typeset/index.js';
-import { Directed, mathSize, useTheme, useWording } from '../ui/index.js';
+import { Directed, mathSize, useTheme, useWidth, useWording } from '../ui/index.js';
 import { BLEED, MathSvg } from './MathGlyphs.js';
 
 // What cannot break may shrink this far before it scrolls.
@@ -24,10 +24,9 @@ export const MathLabel = memo(function MathLabel({ tree, size = mathSize.small, 
 export const MathView = memo(function MathView({ tree, marks, size = mathSize.line, color, style }) {
   const { fontScale, rtl } = useTheme();
   const { format, spoken } = useWording();
-  const windowWidth = useWindowDimensions().width;
-  const [measured, setMeasured] = useState();
+  const [width, onLayout] = useWidth(LIKELY_MARGINS);
   const em = size * fontScale;
-  const room = (((measured ?? windowWidth - LIKELY_MARGINS) - 2 * BLEED - 1) * UNITS_PER_EM) / em;
+  const room = ((width - 2 * BLEED - 1) * UNITS_PER_EM) / em;
 
   const unbroken = useMemo(() => typeset(tree, { format, marks }), [tree, format, marks]);
   const drawing = useMemo(
@@ -39,13 +38,7 @@ export const MathView = memo(function MathView({ tree, marks, size = mathSize.li
   const picture = <MathSvg drawing={drawing} size={em * Math.max(shrink, SMALLEST_SHRINK)} color={color} />;
 
   return (
-    <Directed
-      accessible
-      role="math"
-      aria-label={label}
-      style={style}
-      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}
-    >
+    <Directed accessible role="math" aria-label={label} style={style} onLayout={onLayout}>
       {shrink < SMALLEST_SHRINK ? (
         <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={{ paddingBottom: 6 }}>
           {picture}

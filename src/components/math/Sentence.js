@@ -1,5 +1,5 @@
-import { Fragment, useMemo } from 'react';
-import { Platform, StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { Fragment, memo, useMemo } from 'react';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { UNITS_PER_EM, typesetPieces } from '../../utils/notation/typeset/index.js';
 import { AppText, typography, useTheme, useWording } from '../ui/index.js';
 import { BLEED, MathSvg } from './MathGlyphs.js';
@@ -14,7 +14,7 @@ const IS_WEB = Platform.OS === 'web';
 
 /** A view in text stands on the baseline, so it is only as tall as what lies above that, and the rest hangs below. */
 function InlineMath({ drawing, em, color, label }) {
-  const size = Math.min(em, ((useWindowDimensions().width - LIKELY_MARGINS) * UNITS_PER_EM) / drawing.width);
+  const size = Math.min(em, ((useTheme().windowWidth - LIKELY_MARGINS) * UNITS_PER_EM) / drawing.width);
   const scale = size / UNITS_PER_EM;
   const frame = { width: drawing.width * scale, height: drawing.height * scale };
   return (
@@ -34,7 +34,7 @@ function toPieces(parts, { format, spoken }) {
 }
 
 /** A message, with its maths typeset in the line. Takes AppText's props. */
-export function Sentence({ message, variant = 'body', tone, style, ...props }) {
+export const Sentence = memo(function Sentence({ message, variant = 'body', tone, style, ...props }) {
   const { colors, fontScale } = useTheme();
   const wording = useWording();
   const pieces = useMemo(() => toPieces(wording.parts(message), wording), [message, wording]);
@@ -74,7 +74,7 @@ export function Sentence({ message, variant = 'body', tone, style, ...props }) {
       {pieces.map((piece, i) => (typeof piece === 'string' ? piece : <Fragment key={i}>{maths(piece)}</Fragment>))}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hanging: { position: 'absolute', top: -BLEED, left: -BLEED },

@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 import { outlinePath } from '../../utils/plot/paths.js';
+import { memoByValue } from '../ui/index.js';
 import { Shading } from './Region.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 const corners = ({ from, to, height, endHeight = height, base = 0 }) => [
   [from, base],

@@ -3,10 +3,10 @@ import { Path } from 'react-native-svg';
 import { compile } from '../../utils/expr/compile.js';
 import { curveModel } from '../../utils/plot/curveModel.js';
 import { strokePath } from '../../utils/plot/paths.js';
+import { memoByValue } from '../ui/index.js';
 import { Marker } from './Marker.js';
 import { SamplingContext, useFrame } from './context.js';
 import { useStroke } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 /** The {lines, holes} of a written `tree` in `variable`, or of a plain function `f`. */
 export function useCurve({ f, tree, variable = 'x', from, to }, frame) {

@@ -3,10 +3,9 @@ import { G, Path, Text } from 'react-native-svg';
 import { TICK_SIZE, gridModel } from '../../utils/plot/gridModel.js';
 import { pixel } from '../../utils/plot/paths.js';
 import { overlaps } from '../../utils/plot/placeLabels.js';
-import { useTheme, useWording } from '../ui/index.js';
+import { memoByValue, useTheme, useWording } from '../ui/index.js';
 import { SYSTEM_FONT, usePlotFontScale } from './Labels.js';
 import { LabelBoxesContext, useFrame } from './context.js';
-import { memoByValue } from './memoByValue.js';
 
 const Numbers = memoByValue(function Numbers({ numbers }) {
   return numbers.map(({ x, y, text }, i) => (

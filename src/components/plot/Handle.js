@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { snapTo } from '../../utils/plot/ticks.js';
 import { clamp } from '../../utils/plot/viewport.js';
-import { TOUCH_TARGET, useTheme } from '../ui/index.js';
+import { TOUCH_TARGET, memoByValue, useTheme } from '../ui/index.js';
 import { adjustable } from './adjustable.js';
 import { useFrame } from './context.js';
 import { DragArea } from './gestures.js';
-import { memoByValue } from './memoByValue.js';
 
 const HALO = 32;
 const DOT = 16;

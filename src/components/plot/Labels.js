@@ -4,8 +4,7 @@ import { G, Rect, Text } from 'react-native-svg';
 import { UNITS_PER_EM, typeset } from '../../utils/notation/typeset/index.js';
 import { placeLabels } from '../../utils/plot/placeLabels.js';
 import { MathGlyphs } from '../math/index.js';
-import { mathSize, useTheme, useWording } from '../ui/index.js';
-import { memoByValue } from './memoByValue.js';
+import { mathSize, memoByValue, useTheme, useWording } from '../ui/index.js';
 
 const PADDING = 2;
 const WORD_SIZE = 0.86;

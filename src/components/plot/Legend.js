@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { isNode } from '../../utils/expr/written.js';
 import { MathLabel, Sentence } from '../math/index.js';
-import { AppText, Row, mathSize, space, useTheme } from '../ui/index.js';
+import { AppText, Row, mathSize, memoByValue, space, useTheme } from '../ui/index.js';
 import { Shading } from './Region.js';
 import { useStroke } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 /** A sample of a layer's look. `kind` is 'line', 'area' or 'point'; the other props are that layer's own. */
 export const Swatch = memoByValue(function Swatch({ kind = 'line', hatch, hollow, opacity, ...look }) {

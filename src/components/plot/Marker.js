@@ -1,9 +1,8 @@
 import { Circle, Path } from 'react-native-svg';
 import { dotsPath, pixel } from '../../utils/plot/paths.js';
-import { useTheme } from '../ui/index.js';
+import { memoByValue, useTheme } from '../ui/index.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 /** A point at (x, y), `hollow` where it is not included. Takes `series` or `color`. */
 export const Marker = memoByValue(function Marker({ x, y, hollow, radius = 5, testID, ...look }) {

@@ -1,10 +1,10 @@
 import { useId } from 'react';
 import { Defs, Path, Pattern } from 'react-native-svg';
 import { areaPath, outlinePath } from '../../utils/plot/paths.js';
+import { memoByValue } from '../ui/index.js';
 import { useCurve } from './Curve.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 const TILE = 8;
 const HATCHES = { up: 'M-1 1l2-2M0 8l8-8M7 9l2-2', down: 'M-1 7l2 2M0 0l8 8M7-1l2 2' };

@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 import { lineAcross, outlinePath } from '../../utils/plot/paths.js';
+import { memoByValue } from '../ui/index.js';
 import { useFrame } from './context.js';
 import { useStroke } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 /** Straight lines through `points` [[x, y], …], `closed` or not. See arcPoints for arcs, and useStroke for the look. */
 export const Outline = memoByValue(function Outline({ points, closed, opacity, testID, ...look }) {

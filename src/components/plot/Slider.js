@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { snapTo } from '../../utils/plot/ticks.js';
 import { clamp } from '../../utils/plot/viewport.js';
 import { MathLabel } from '../math/index.js';
-import { AppText, Directed, TOUCH_TARGET, space, useTheme } from '../ui/index.js';
+import { AppText, Directed, TOUCH_TARGET, memoByValue, space, useLatest, useTheme } from '../ui/index.js';
 import { Knob, knobTarget } from './Handle.js';
 import { adjustable } from './adjustable.js';
 import { ScrubArea } from './gestures.js';
-import { useLatest } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 const END_ROOM = TOUCH_TARGET / 2;
 

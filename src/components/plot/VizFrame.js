@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Sentence } from '../math/index.js';
-import { Card, Column, space } from '../ui/index.js';
+import { Card, Column, memoByValue, space } from '../ui/index.js';
 import { DraggingContext } from './context.js';
 import { useSettled } from './hooks.js';
-import { memoByValue } from './memoByValue.js';
 
 const SUMMARY_WAIT_MS = 120;
 const SUMMARY_MAX_WAIT_MS = 600;

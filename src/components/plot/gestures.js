@@ -3,8 +3,8 @@ import debounce from 'lodash.debounce';
 import { useContext, useEffect, useMemo, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLatest } from '../ui/index.js';
 import { DraggingContext } from './context.js';
-import { useLatest } from './hooks.js';
 
 const SLOP = 8;
 const WHEEL_ZOOM = 0.002;

@@ -1,15 +1,6 @@
 import debounce from 'lodash.debounce';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { CURVE_DASHES, useTheme } from '../ui/index.js';
-
-/** A function that never changes and always calls the latest `callback`, if there is one. */
-export function useLatest(callback) {
-  const latest = useRef(callback);
-  useLayoutEffect(() => {
-    latest.current = callback;
-  });
-  return useCallback((...values) => latest.current?.(...values), []);
-}
 
 /** `value` once it has rested for `wait` ms, or at least every `maxWait` ms. With `changing` false, at once. */
 export function useSettled(value, wait, maxWait, changing = true) {

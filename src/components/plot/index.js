@@ -19,5 +19,4 @@ export { Slider } from './Slider.js';
 export { Summary, VizFrame } from './VizFrame.js';
 export { adjustable } from './adjustable.js';
 export { useFrame } from './context.js';
-export { useLatest, useSettled } from './hooks.js';
-export { memoByValue } from './memoByValue.js';
+export { useSettled } from './hooks.js';

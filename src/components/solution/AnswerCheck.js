@@ -1,5 +1,4 @@
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { judgeAttempt, readAttempt } from '../../utils/calculators/answerChecks.js';
 import { announce } from '../../utils/platform/announce.js';
@@ -15,7 +14,7 @@ const LOOKS = {
 };
 
 function Verdict({ verdict, reason, evidence }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { icon, tone } = LOOKS[verdict];
   return (
     <Column testID="verdict">
@@ -32,8 +31,7 @@ function Verdict({ verdict, reason, evidence }) {
 }
 
 function AttemptForm({ calculator, values, text, setText }) {
-  const { t } = useTranslation();
-  const { format, spoken } = useWording();
+  const { t, format, spoken } = useWording();
   const [judged, setJudged] = useState();
   const { answerCheck } = calculator;
   // A statement may also be typed out in the student's language.
@@ -74,26 +72,32 @@ function AttemptForm({ calculator, values, text, setText }) {
   );
 }
 
+const Toggle = memo(function Toggle({ open, onChange }) {
+  const { t } = useWording();
+  return (
+    <Touchable
+      testID="check-my-answer"
+      label={t('attempt.title')}
+      aria-expanded={open}
+      onPress={() => onChange(!open)}
+      style={styles.toggle}
+    >
+      <AppText variant="label" tone="accent" style={styles.title}>
+        {t('attempt.title')}
+      </AppText>
+      <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="accent" size={18} />
+    </Touchable>
+  );
+});
+
 /** Judges the student's own answer without showing the solution. `values` is undefined while the problem is invalid. */
 export function AnswerCheck({ calculator, values }) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [text, setText] = useState('');
   if (!values) return null;
   return (
     <Card style={styles.card}>
-      <Touchable
-        testID="check-my-answer"
-        label={t('attempt.title')}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        style={styles.toggle}
-      >
-        <AppText variant="label" tone="accent" style={styles.title}>
-          {t('attempt.title')}
-        </AppText>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="accent" size={18} />
-      </Touchable>
+      <Toggle open={open} onChange={setOpen} />
       {open && <AttemptForm calculator={calculator} values={values} text={text} setText={setText} />}
     </Card>
   );

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { copyText, shareText } from '../../utils/platform/sharing.js';
-import { Button, Row, useToast } from '../ui/index.js';
+import { Button, Row, useToast, useWording } from '../ui/index.js';
 
 /** Returns {copy, share}, which take a text and tell the student what happened. */
 export function useSharing() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const toast = useToast();
   const failed = () => toast(t('ui.calculator.copyFailed'));
   const copyAndSay = (text, key) => copyText(text).then(() => toast(t(key)));
@@ -19,7 +18,7 @@ export function useSharing() {
 
 /** `getText` is called only on a press. */
 export function CopyShare({ getText }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { copy, share } = useSharing();
   return (
     <Row>

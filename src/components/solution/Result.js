@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { remarksOn, solutionText } from '../../utils/notation/solutionText.js';
 import { MathView, Sentence } from '../math/index.js';
 import { Button, Card, Column, mathSize, space, useTheme, useWording } from '../ui/index.js';
 import { CopyShare } from './CopyShare.js';
 
 export function Result({ solution, onOffer }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const wording = useWording();
+  const { t } = wording;
   const { results, offer, status } = solution;
   return (
     <Card title={t('solution.result')} style={status === 'ok' && { borderColor: colors.accent, borderWidth: 1.5 }}>

@@ -1,14 +1,13 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { msg } from '../../utils/expr/message.js';
 import { changedPaths } from '../../utils/steps/changed.js';
 import { MathView, Sentence } from '../math/index.js';
-import { AppText, Column, Icon, Touchable, mathSize, space, useTheme } from '../ui/index.js';
+import { AppText, Column, Icon, Touchable, mathSize, space, useTheme, useWording } from '../ui/index.js';
 import { StepTable } from './StepTable.js';
 
 function Working({ steps }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
   const label = t(open ? 'ui.calculator.hideWorking' : 'ui.calculator.showWorking');

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { msg } from '../../utils/expr/message.js';
@@ -21,8 +20,7 @@ function FadeIn({ instant, children }) {
 
 /** The first `revealed` steps, with the buttons and the sideways swipe that show more. `keepInView` scrolls to a view. */
 export function Steps({ steps, revealed, onReveal, keepInView }) {
-  const { t } = useTranslation();
-  const { text, spoken } = useWording();
+  const { t, text, spoken } = useWording();
   const reducedMotion = useReducedMotion();
   const [latest, setLatest] = useState(-1);
   const end = useRef(undefined);

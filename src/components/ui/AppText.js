@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, Text } from 'react-native';
 import { useTheme } from './Appearance.js';
 import { MAX_FONT_SCALE, typography } from './theme.js';
@@ -8,7 +9,7 @@ const HEADING_LEVELS = { title: 1, heading: 2 };
 const ALIGN_START = { textAlign: Platform.OS === 'web' ? 'start' : 'left' };
 
 /** `variant` is a key of `typography`, and `tone` a key of the theme's colours. */
-export function AppText({ variant = 'body', tone = DEFAULT_TONES[variant], style, ...props }) {
+export const AppText = memo(function AppText({ variant = 'body', tone = DEFAULT_TONES[variant], style, ...props }) {
   const { colors, rtl } = useTheme();
   const level = HEADING_LEVELS[variant];
   return (
@@ -20,4 +21,4 @@ export function AppText({ variant = 'body', tone = DEFAULT_TONES[variant], style
       {...props}
     />
   );
-}
+});

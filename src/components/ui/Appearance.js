@@ -10,10 +10,11 @@ const WordingContext = createContext();
 /** Gives the components below it their colours, direction, language and number format. */
 export function AppearanceProvider({ dark, rtl, locale, decimals, children }) {
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { width: windowWidth, fontScale: wantedScale } = useWindowDimensions();
+  const fontScale = Math.min(wantedScale, MAX_FONT_SCALE);
   const theme = useMemo(
-    () => ({ dark, rtl, fontScale, colors: dark ? darkColors : lightColors }),
-    [dark, rtl, fontScale],
+    () => ({ dark, rtl, fontScale, windowWidth, colors: dark ? darkColors : lightColors }),
+    [dark, rtl, fontScale, windowWidth],
   );
   const wording = useMemo(() => createWording(t, { locale, decimals }), [t, locale, decimals]);
   return (
@@ -23,8 +24,8 @@ export function AppearanceProvider({ dark, rtl, locale, decimals, children }) {
   );
 }
 
-/** {colors, dark, rtl, fontScale} */
+/** {colors, dark, rtl, fontScale, windowWidth} */
 export const useTheme = () => useContext(ThemeContext);
 
-/** {format, text, spoken, parts}; see createWording. For a sentence with no parameters, react-i18next's `t` will do. */
+/** {format, t, text, spoken, parts}; see createWording. */
 export const useWording = () => useContext(WordingContext);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from './Appearance.js';
 import { AppText } from './AppText.js';
@@ -12,7 +13,7 @@ const LOOKS = {
   quiet: { tone: 'accent' },
 };
 
-export function Button({ label, icon, look = 'secondary', style, ...props }) {
+export const Button = memo(function Button({ label, icon, look = 'secondary', style, ...props }) {
   const { colors } = useTheme();
   const { ground, tone } = LOOKS[look];
   return (
@@ -23,7 +24,7 @@ export function Button({ label, icon, look = 'secondary', style, ...props }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function IconButton({ icon, tone, mirrors, style, ...props }) {
   return (

@@ -1,8 +1,7 @@
 import { createContext, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from './Appearance.js';
+import { useTheme, useWording } from './Appearance.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
 import { TWO_PANE_WIDTH, space } from './theme.js';
@@ -15,11 +14,11 @@ const DockedContext = createContext(false);
 /** Returns a setter for the element that is docked above the keyboard. */
 export const useDock = () => useContext(DockContext);
 
-export const useTwoPanes = () => useWindowDimensions().width > TWO_PANE_WIDTH;
+export const useTwoPanes = () => useTheme().windowWidth > TWO_PANE_WIDTH;
 
 /** A top bar over content that stays clear of the system bars and the keyboard. A pushed screen passes `onBack`. */
 export function Screen({ title, onBack, actions, children }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [docked, setDocked] = useState();

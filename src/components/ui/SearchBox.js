@@ -1,8 +1,7 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from './Appearance.js';
+import { useTheme, useWording } from './Appearance.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { TextBox } from './TextBox.js';
@@ -12,7 +11,7 @@ const PAUSE_MS = 120;
 
 /** Calls `onSearch`, which must be stable, with the trimmed text once typing pauses. */
 export function SearchBox({ label, onSearch }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { rtl } = useTheme();
   const [text, setText] = useState('');
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);

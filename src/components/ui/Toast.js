@@ -1,9 +1,8 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '../../utils/platform/announce.js';
-import { useTheme } from './Appearance.js';
+import { useTheme, useWording } from './Appearance.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
 import { radius, space } from './theme.js';
@@ -17,7 +16,7 @@ export const useToast = () => useContext(ToastContext);
 
 /** A line at the foot of the screen. With `onDismiss` it has a button to close it. */
 export function Snackbar({ text, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => announce(text), [text]);

@@ -15,3 +15,6 @@ export { SearchBox } from './SearchBox.js';
 export { Snackbar, ToastProvider, useToast } from './Toast.js';
 export { useReducedMotion } from './useReducedMotion.js';
 export { useScrolling } from './useScrolling.js';
+export { useLatest } from './useLatest.js';
+export { useWidth } from './useWidth.js';
+export { memoByValue } from './memoByValue.js';

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { msg } from '../../utils/expr/message.js';
 import {
   bothSidesModel,
@@ -48,9 +47,8 @@ const StageSlider = memo(function StageSlider({ stages, index, onChange }) {
 
 /** Both sides of a typed equation. A slider goes through the revealed steps: the curves change and the solutions stay. */
 export function BothSidesGraph({ viz, steps, revealed, answerShown }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { spoken } = useWording();
+  const { t, spoken } = useWording();
   const range = useMemo(() => rangeOf(viz), [viz]);
   const stages = useMemo(() => stagesOf(viz, steps.slice(0, revealed)), [viz, steps, revealed]);
   const [stageIndex, setStageIndex] = useState(0);

@@ -1,8 +1,7 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sentence } from '../math/index.js';
 import { Marker, Outline, Plot, Region, VizFrame } from '../plot/index.js';
-import { useTheme } from '../ui/index.js';
+import { useTheme, useWording } from '../ui/index.js';
 
 function Figure({ figure: { faces, edges, hidden = [], marks = [], measures = [], centre, labels }, frame }) {
   const { colors } = useTheme();
@@ -28,7 +27,7 @@ function Figure({ figure: { faces, edges, hidden = [], marks = [], measures = []
 
 /** Still figures at one scale, from shapeModel or triangleModel. */
 export function Diagram({ testID, model: { figures, frame, summary } }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <VizFrame testID={testID} title={t('geometry.picture.title')} summary={summary}>
       {figures.map((figure, i) => (

@@ -1,5 +1,4 @@
 import { memo, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { msg } from '../../utils/expr/message.js';
 import * as W from '../../utils/expr/written.js';
 import { toPlain } from '../../utils/notation/plain.js';
@@ -16,8 +15,8 @@ import {
   viewFor,
 } from '../../utils/plot/equationModel.js';
 import { MathView } from '../math/index.js';
-import { Curve, Grid, Line, Marker, Plot, Slider, VizFrame, useLatest, useSettled } from '../plot/index.js';
-import { Button, Column, Row, mathSize, useTheme, useWording } from '../ui/index.js';
+import { Curve, Grid, Line, Marker, Plot, Slider, VizFrame, useSettled } from '../plot/index.js';
+import { Button, Column, Row, mathSize, useLatest, useTheme, useWording } from '../ui/index.js';
 
 const NAMES = ['a', 'b', 'c'];
 const REFRAME_WAIT_MS = 350;
@@ -54,7 +53,7 @@ function Landmarks({ model: { roots, vertex, intercept } }) {
 }
 
 const Actions = memo(function Actions({ disabled, onSolve, onReset }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row>
       <Button testID="solve-this" label={t('plot.solveThis')} disabled={disabled} onPress={onSolve} />
@@ -65,9 +64,8 @@ const Actions = memo(function Actions({ disabled, onSolve, onReset }) {
 
 /** The line or parabola of an equation given by its coefficients, each of which has a slider. */
 export function EquationGraph({ viz, steps, revealed, answerShown, onSolve }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { format } = useWording();
+  const { t, format } = useWording();
   const solved = useMemo(() => equationModel(viz.coefficients, viz), [viz]);
   const solvedView = useMemo(() => frameEquation(solved), [solved]);
   const ranges = useMemo(() => sliderRanges(viz.coefficients), [viz]);

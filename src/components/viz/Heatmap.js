@@ -1,26 +1,20 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { msg } from '../../utils/expr/message.js';
 import { framesOf, heatmapModel } from '../../utils/plot/heatmap.js';
 import { MathLabel, MathView } from '../math/index.js';
 import { Slider, VizFrame } from '../plot/index.js';
-import { Column, Directed, TOUCH_TARGET, mathSize, space, useWording } from '../ui/index.js';
+import { Column, Directed, TOUCH_TARGET, mathSize, space, useWidth, useWording } from '../ui/index.js';
 import { HeatmapGrid } from './HeatmapGrid.js';
 import { HeatmapLegend } from './HeatmapLegend.js';
 
 const LIKELY_MARGINS = 50;
 
 const Panels = memo(function Panels({ model: { operands, main, chosen, limit, marks }, onPick }) {
-  const windowWidth = useWindowDimensions().width;
-  const [measured, setMeasured] = useState();
-  const room = measured ?? windowWidth - LIKELY_MARGINS;
+  const [room, onLayout] = useWidth(LIKELY_MARGINS);
   return (
     <>
-      <Directed
-        style={styles.panels}
-        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}
-      >
+      <Directed style={styles.panels} onLayout={onLayout}>
         {operands.map((panel, i) => (
           <Column key={i} gap={space.xs} style={styles.panel}>
             <MathLabel tree={panel.title} />
@@ -39,8 +33,7 @@ const Panels = memo(function Panels({ model: { operands, main, chosen, limit, ma
 
 /** The matrix of the last revealed step. The slider goes back through the earlier ones. */
 export function Heatmap({ viz, steps, revealed }) {
-  const { t } = useTranslation();
-  const { text } = useWording();
+  const { t, text } = useWording();
   const [scrubbed, setScrubbed] = useState();
   const [picked, setPicked] = useState();
   const frames = useMemo(() => framesOf(viz, steps, revealed), [viz, steps, revealed]);

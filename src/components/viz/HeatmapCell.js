@@ -7,9 +7,6 @@ import { TOUCH_TARGET, useTheme, useWording } from '../ui/index.js';
 // Any stronger and the numbers would lose their contrast.
 export const STRONGEST_TINT = 0.46;
 
-// A new colour scale changes every tint, but no number.
-const Entry = memo(MathSvg);
-
 /** Orange below zero and blue above, a pair that stays apart under every common colour blindness. */
 export const hueOf = (colors, sign) => colors.curves[sign < 0 ? 1 : 0];
 
@@ -57,7 +54,7 @@ export const HeatmapCell = memo(function HeatmapCell({
   const content = (
     <>
       {marks && marks.split(' ').map((mark) => <View key={mark} style={[styles.mark, markStyle(colors, mark)]} />)}
-      {drawing && <Entry drawing={drawing} size={em} color={faded ? colors.muted : colors.ink} />}
+      {drawing && <MathSvg drawing={drawing} size={em} color={faded ? colors.muted : colors.ink} />}
     </>
   );
   if (!tree) return <View style={[style, { backgroundColor: colors.sunken }]} />;

@@ -1,10 +1,9 @@
 import { useId, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import * as W from '../../utils/expr/written.js';
 import { MathLabel } from '../math/index.js';
-import { AppText, Column, Directed, Row, mathSize, space, useTheme } from '../ui/index.js';
+import { AppText, Column, Directed, Row, mathSize, space, useTheme, useWording } from '../ui/index.js';
 import { STRONGEST_TINT, hueOf, markStyle } from './HeatmapCell.js';
 
 const ZERO = W.num(0);
@@ -13,7 +12,7 @@ const MARK_KEYS = { pivot: 'matrix.heatmap.pivot', marked: 'matrix.heatmap.marke
 
 /** The colour scale from −`limit` to `limit`, and a key to the `marks` in use. */
 export function HeatmapLegend({ limit, marks }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   const id = useId().replace(/\W/g, '');
   const ticks = useMemo(() => [W.neg(limit), ZERO, limit], [limit]);

@@ -1,9 +1,8 @@
 // The results as drawn on the histogram's axis: mean, median, ±1 standard deviation and the box plot.
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as W from '../../utils/expr/written.js';
 import { Bars, Dots, Legend, Line, Outline, Plot, Region, Segment, useFrame } from '../plot/index.js';
-import { useTheme } from '../ui/index.js';
+import { useTheme, useWording } from '../ui/index.js';
 
 const MEAN = { series: 1, width: 2 };
 const MEDIAN = { series: 2, width: 2.5, dashed: false };
@@ -81,7 +80,7 @@ export const BoxPlot = memo(function BoxPlot({ box, xMin, xMax, left, right }) {
 });
 
 export const StatisticsLegend = memo(function StatisticsLegend({ data: { band, box } }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const items = [
     { content: t('statistics.label.mean'), ...MEAN },
     { content: t('statistics.label.median'), ...MEDIAN },

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as W from '../../utils/expr/written.js';
 import { MOST_STRIPS, SUM_RULES, areaSummary, createAreaModel } from '../../utils/plot/areaModel.js';
@@ -31,7 +30,7 @@ function Reading({ label, value, testID }) {
 }
 
 const RulePicker = memo(function RulePicker({ rule, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const options = ['none', ...SUM_RULES].map((value) => ({ value, label: t(`definite.area.rule.${value}`) }));
   const label = t('definite.area.estimateWith');
   return (
@@ -43,9 +42,9 @@ const RulePicker = memo(function RulePicker({ rule, onChange }) {
 });
 
 export function IntegralArea({ viz, answerShown, onSolve }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const wording = useWording();
+  const { t } = wording;
   const model = useMemo(() => createAreaModel(viz), [viz]);
   const [bounds, setBounds] = useState(model.start);
   const [rule, setRule] = useState('none');

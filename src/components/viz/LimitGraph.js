@@ -1,5 +1,4 @@
 import { Fragment, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeStop, limitModel, limitView, nearestStop } from '../../utils/plot/limitModel.js';
 import { clamp } from '../../utils/plot/viewport.js';
 import { Curve, Grid, Line, Marker, Outline, Plot, Slider, VizFrame } from '../plot/index.js';
@@ -11,9 +10,8 @@ const seriesOf = (direction) => (direction < 0 ? 1 : 2);
 
 /** The curve near a limit, with a point closing in from each side. The answer adds the hole, jump or asymptote. */
 export function LimitGraph({ viz, answerShown }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { spoken } = useWording();
+  const { t, spoken } = useWording();
   const model = useMemo(() => limitModel(viz), [viz]);
   const { stops, curves } = model;
   const [index, setIndex] = useState(model.start);

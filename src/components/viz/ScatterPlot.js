@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { scatterModel, scatterSummary } from '../../utils/plot/scatter.js';
 import { Dots, Grid, Line, Plot, VizFrame } from '../plot/index.js';
+import { useWording } from '../ui/index.js';
 
 const CROWDED = 200;
 
 export function ScatterPlot({ viz, answerShown }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { points, view } = useMemo(() => scatterModel(viz), [viz]);
   const summary = useMemo(() => scatterSummary(viz, answerShown), [viz, answerShown]);
   const dots = points.length > CROWDED ? { radius: 2, opacity: 0.6 } : { radius: 4 };

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import { msg } from '../../utils/expr/message.js';
 import * as W from '../../utils/expr/written.js';
@@ -55,8 +54,7 @@ function Level({ level, series, variable, hidden, x, y, slope, children, ...plot
 
 /** A function above its derivative. Each tangent has the colour of the graph below, whose height is its slope. */
 export function TangentGraph({ viz, answerShown }) {
-  const { t } = useTranslation();
-  const { spoken } = useWording();
+  const { t, spoken } = useWording();
   const model = useMemo(() => tangentModel(viz), [viz]);
   const { min, max, step, variable } = model;
   const [position, setPosition] = useState(model.start);

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FURTHEST_DEGREES, readingAt, solvedReading, withinOneTurn } from '../../utils/plot/circleReading.js';
 import {
@@ -11,8 +10,8 @@ import {
   waveCentre,
 } from '../../utils/plot/unitCircleModel.js';
 import { MathLabel } from '../math/index.js';
-import { VizFrame, useLatest, useSettled } from '../plot/index.js';
-import { Button, Chip, Column, Row, mathSize, useTheme, useWording } from '../ui/index.js';
+import { VizFrame, useSettled } from '../plot/index.js';
+import { Button, Chip, Column, Row, mathSize, useLatest, useTheme, useWording } from '../ui/index.js';
 import { CirclePlot } from './unitCircle/CirclePlot.js';
 import { ValueCells } from './unitCircle/ValueCells.js';
 import { WavePlot } from './unitCircle/WavePlot.js';
@@ -33,7 +32,7 @@ const Readout = memo(function Readout({ reading }) {
 });
 
 const Controls = memo(function Controls({ snaps, onSnaps, moved, onBack, onSolve }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row>
       <Chip
@@ -51,8 +50,7 @@ const Controls = memo(function Controls({ snaps, onSnaps, moved, onBack, onSolve
 });
 
 export function UnitCircle({ viz, steps, revealed, answerShown, onSolve }) {
-  const { t } = useTranslation();
-  const { format, spoken } = useWording();
+  const { t, format, spoken } = useWording();
   const { unit } = viz;
   const solved = useMemo(() => solvedReading(viz), [viz]);
   const start = { degrees: solved.degrees, centre: waveCentre(solved.degrees) };

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { num } from '../../../utils/expr/written.js';
 import { typeset } from '../../../utils/notation/typeset/index.js';
 import {
@@ -11,7 +10,7 @@ import {
 } from '../../../utils/plot/unitCircleModel.js';
 import { MathGlyphs } from '../../math/index.js';
 import { Dots, Grid, Handle, Outline, Plot, Region, useFrame } from '../../plot/index.js';
-import { mathSize, useTheme } from '../../ui/index.js';
+import { mathSize, useTheme, useWording } from '../../ui/index.js';
 
 const LARGEST_SIZE = 440;
 const squareUpTo = (width) => Math.min(width, LARGEST_SIZE);
@@ -33,7 +32,7 @@ const Backdrop = memo(function Backdrop() {
 
 /** `control` is what the two handles share, and `settle` turns any angle into one that the point may rest on. */
 export function CirclePlot({ reading, name, shows, control, settle }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   const [, functionColor, referenceColor] = colors.curves;
   const { point, triangle, arc, wedge, segment, guides, labels } = circleDrawing(reading, name, shows);

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { msg } from '../../../utils/expr/message.js';
 import * as W from '../../../utils/expr/written.js';
@@ -12,9 +11,8 @@ const NARROWEST_CELL = 78;
 const VALUE_HEIGHT = 50;
 
 function Cell({ name, value, hidden, selected, onPick }) {
-  const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
-  const { format, spoken } = useWording();
+  const { t, format, spoken } = useWording();
   const call = useMemo(() => W.fn(name, THETA), [name]);
   const color = selected ? colors.curves[1] : colors.ink;
   const statement = value
@@ -52,7 +50,7 @@ function Cell({ name, value, hidden, selected, onPick }) {
 
 /** All six values, each of which picks its function. */
 export const ValueCells = memo(function ValueCells({ values, hidden, picked, onPick }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row role="radiogroup" aria-label={t('trigonometry.circle.pick')} style={styles.cells}>
       {CIRCULAR_FUNCTIONS.map((name) => (

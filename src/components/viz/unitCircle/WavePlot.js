@@ -1,9 +1,8 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { waveOf } from '../../../utils/plot/unitCircleModel.js';
 import { clamp } from '../../../utils/plot/viewport.js';
 import { Curve, Grid, Handle, Line, Plot, Segment } from '../../plot/index.js';
-import { useTheme } from '../../ui/index.js';
+import { useTheme, useWording } from '../../ui/index.js';
 
 const HEIGHT = 140;
 const INSET = { left: 20, top: 4, bottom: 20 };
@@ -23,7 +22,7 @@ const Backdrop = memo(function Backdrop({ wave, unit }) {
 
 /** The graph of the chosen function, with the same angle on it as on the circle. */
 export function WavePlot({ reading, name, centre, unit, control, settle }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   const wave = useMemo(() => waveOf(name, centre, unit), [name, centre, unit]);
   const x = reading.degrees * wave.perDegree;

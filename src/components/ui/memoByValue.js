@@ -8,7 +8,7 @@ function sameValue(a, b) {
 }
 
 /**
- * Like React's memo, but points, trees and messages count as unchanged when they are equal, so a drag redraws only
- * what it moves. For components whose props are plain data and functions, with no children.
+ * Like React's memo, but points, trees and messages count as unchanged when they are equal, so an edit redraws only
+ * what it changes. For components whose props are plain data and functions, with no children.
  */
 export const memoByValue = (Component) => memo(Component, sameValue);

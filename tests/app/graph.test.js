@@ -57,7 +57,7 @@ describe('the Graph tab', () => {
 describe("the graph's state", () => {
   const full = graphReducer(initialGraph, plotExpressions(['1', '2', '3', '4', '5', '6']));
 
-  test('holds six functions, and a solution's plots never push out the student's own', () => {
+  test("holds six functions, and a solution's plots never push out the student's own", () => {
     expect(graphReducer(full, addFunction()).functions).toHaveLength(6);
     const state = rootReducer({ graph: full, sessions: [], notices: [] }, plotExpressions(['x', '4']));
     expect([state.graph.functions, state.notices]).toEqual([full.functions, ['graphFull']]);

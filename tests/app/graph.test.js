@@ -12,7 +12,6 @@ import { shareText } from '../../src/utils/platform/sharing.js';
 import { openApp, press, spokenIn, type } from './support.js';
 
 const drawn = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
-const expressionsOf = ({ functions }) => functions.map(({ expression }) => expression);
 
 describe('the Graph tab', () => {
   beforeEach(() => openApp('graph'));

@@ -65,6 +65,13 @@ function insertAt(items, place, item) {
   items[place] = item;
 }
 
+function removeAt(items, place) {
+  const item = items[place];
+  for (let i = place + 1; i < items.length; i++) items[i - 1] = items[i];
+  items.pop();
+  return item;
+}
+
 /** Adds `scale` times each term to its group of like terms, and returns the sum of those that are numbers. */
 function gatherTerms(groups, terms, scale) {
   let number = Q.ZERO;
@@ -120,7 +127,7 @@ function gatherFactors(powers, factors) {
       const like = placeOfLikePower(powers, factor);
       if (like < 0) insertAt(powers, placeOf(powers, factor.key), factor);
       else {
-        const merged = pow(baseOf(factor), add(exponentOf(powers.splice(like, 1)[0]), exponentOf(factor)));
+        const merged = pow(baseOf(factor), add(exponentOf(removeAt(powers, like)), exponentOf(factor)));
         coefficient = Q.mul(coefficient, gatherFactors(powers, [merged]));
       }
     }

@@ -7,12 +7,16 @@ const isSumPower = (a) =>
 const isBracket = (a) => a.kind === 'add' || isSumPower(a);
 const hasBrackets = (a) => (a.kind === 'mul' ? a.args.some(isBracket) : isBracket(a));
 
+export const needsExpanding = (a) => (a.kind === 'add' ? a.args.some(hasBrackets) : hasBrackets(a));
+
 function multiplyOut(a, b) {
   const products = [];
-  for (const left of C.termsOf(a)) {
-    for (const right of C.termsOf(b)) {
+  const left = C.termsOf(a);
+  const right = C.termsOf(b);
+  for (let i = 0; i < left.length; i++) {
+    for (let j = 0; j < right.length; j++) {
       // √(x + 1)·√(x + 1) brings a sum back.
-      const product = C.mul(left, right);
+      const product = C.mul(left[i], right[j]);
       products.push(hasBrackets(product) ? expand(product) : product);
     }
   }

@@ -39,10 +39,14 @@ function lowestPowers(terms) {
   return powers;
 }
 
+const withCoefficientOf = (shared, term) => Q.commonFactor(shared, C.coefficientOf(term));
+/** The largest fraction of which every term's coefficient is a whole multiple. */
+export const sharedNumber = (sum) => C.termsOf(sum).reduce(withCoefficientOf, Q.ZERO);
+
 /** What the terms of a sum share: their common number, and each base to its lowest power in any of them. */
 export function commonFactorOf(sum) {
   const terms = C.termsOf(sum);
-  const size = terms.map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
+  const size = sharedNumber(sum);
   if (Q.isZero(size)) return C.ONE;
   return C.mul(C.num(terms.every(C.looksNegative) ? Q.neg(size) : size), ...lowestPowers(terms));
 }

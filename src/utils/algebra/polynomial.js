@@ -11,6 +11,12 @@ function trim(p) {
   return p;
 }
 
+function zeros(count) {
+  const p = [];
+  while (p.length < count) p.push(Q.ZERO);
+  return p;
+}
+
 export const degree = (p) => p.length - 1;
 export const leading = (p) => p[p.length - 1];
 export const scale = (p, factor) => trim(p.map((coefficient) => Q.mul(coefficient, factor)));
@@ -28,7 +34,7 @@ export const sub = (p, q) => add(p, scale(q, Q.MINUS_ONE));
 export function mul(p, q) {
   if (!p.length || !q.length) return [];
   spend(p.length * q.length);
-  const product = new Array(p.length + q.length - 1).fill(Q.ZERO);
+  const product = zeros(p.length + q.length - 1);
   for (let i = 0; i < p.length; i++) {
     for (let j = 0; j < q.length; j++) product[i + j] = Q.add(product[i + j], Q.mul(p[i], q[j]));
   }
@@ -44,7 +50,7 @@ export function pow(p, exponent) {
 /** Long division: {quotient, remainder}. */
 export function divide(p, divisor) {
   const remainder = p.slice();
-  const quotient = new Array(Math.max(0, p.length - degree(divisor))).fill(Q.ZERO);
+  const quotient = zeros(p.length - degree(divisor));
   for (let i = quotient.length - 1; i >= 0; i--) {
     spend(divisor.length);
     quotient[i] = Q.div(remainder[i + degree(divisor)], leading(divisor));

@@ -22,16 +22,13 @@ export const rewrite = (tree, replacementOf) => replacementOf(tree) ?? mapArgs(t
 export const replace = (tree, target, replacement) =>
   rewrite(tree, (node) => (node === target ? replacement : undefined));
 
-const isLetter = (node, name) => node.type === 'sym' && node.name === name;
-
 export const plugIn = (tree, variable, value) =>
-  rewrite(tree, (node) => (isLetter(node, variable) ? value : undefined));
+  rewrite(tree, (node) => (node.type === 'sym' && node.name === variable ? value : undefined));
 
-/** Asks `test(node, context)` of each node until one passes. */
-export function some(tree, test, context) {
-  if (test(tree, context)) return true;
+export function some(tree, test) {
+  if (test(tree)) return true;
   const { args } = tree;
-  for (let i = 0; i < args.length; i++) if (some(args[i], test, context)) return true;
+  for (let i = 0; i < args.length; i++) if (some(args[i], test)) return true;
   return false;
 }
 
@@ -42,7 +39,10 @@ export function collect(tree, test, found = []) {
   return found;
 }
 
-export const mentions = (tree, variable) => some(tree, isLetter, variable);
+export function mentions({ type, name, args }, variable) {
+  for (let i = 0; i < args.length; i++) if (mentions(args[i], variable)) return true;
+  return type === 'sym' && name === variable;
+}
 
 export const ungroup = (tree) => (tree.type === 'group' ? ungroup(tree.args[0]) : tree);
 
@@ -66,7 +66,7 @@ export const sameHead = (a, b) =>
   a.order === b.order &&
   a.side === b.side &&
   a.text === b.text &&
-  a.ops?.join() === b.ops?.join() &&
+  (a.ops === b.ops || a.ops?.join() === b.ops?.join()) &&
   sameValue(a.value, b.value);
 
 /** Equal in structure, whatever brackets were typed. */

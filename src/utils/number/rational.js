@@ -6,6 +6,8 @@ const MAX_BITS = 8192;
 const safe = Number.isSafeInteger;
 
 const fraction = (n, d) => ({ n, d });
+// V8 lays out a field by the first values it holds. After doubles alone it would box each part of every fraction.
+fraction(0n, 1n);
 
 function fromBig(n, d) {
   if (d === 0n) throw UNDEFINED;

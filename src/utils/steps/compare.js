@@ -1,5 +1,6 @@
 // Compares two written expressions by their values. Every answer is true, false or undefined for "cannot tell".
 import * as Q from '../number/rational.js';
+import { shortSort } from '../number/shortSort.js';
 import { measure } from '../expr/measure.js';
 
 // Fixed, so that a verdict never depends on luck, and unlike any number that a problem would single out.
@@ -19,6 +20,9 @@ export function compareMeasures(a, b) {
   return error <= 1e-7 * Math.max(1, Math.abs(a.value)) && !Number.isNaN(gap) ? 0 : undefined;
 }
 
+const isLarge = (value) => value > 4;
+const largestFirst = (a, b) => b - a;
+
 function numbersIn(tree, found = []) {
   const value = tree.type === 'num' ? Q.toNumber(tree.value) : 0;
   if (value > 0 && !found.includes(value)) found.push(value);
@@ -32,10 +36,7 @@ function numbersIn(tree, found = []) {
  */
 export function holdsAcrossDomain(tree, verdictAt) {
   const numbers = numbersIn(tree);
-  const landmarks = numbers
-    .filter((value) => value > 4)
-    .sort((a, b) => b - a)
-    .slice(0, MAX_LANDMARKS);
+  const landmarks = shortSort(numbers.filter(isLarge), largestFirst).slice(0, MAX_LANDMARKS);
   let agreed = 0;
   const passes = (x) => {
     const verdict = verdictAt(x);

@@ -52,24 +52,25 @@ function workAside(derivation, target, context) {
   };
 }
 
+const move = (derivation, target, { key, params }, result, substeps) =>
+  derivation.step(key, params, put(derivation.line, target, result), { changed: [result], substeps });
+
 function resolve(derivation, target, context, isWhole) {
   const { variable: x } = context;
   const size = countNodes(derivation.line);
   spend(size);
-  const move = (key, params, result, substeps) =>
-    derivation.step(key, params, put(derivation.line, target, result), { changed: [result], substeps });
-
   const f = ungroup(target.args[0]);
   const rule = ruleFor(f, x);
   const pending = collect(rule.result, isPending);
   if (rule.foldsInner && isRoutine(pending[0].args[0], x)) {
     const { slope, substeps } = workAside(derivation, pending[0], context);
-    move(rule.key, rule.params, put(rule.result, pending[0], slope), substeps);
+    move(derivation, target, rule, put(rule.result, pending[0], slope), substeps);
   } else if (!isWhole && pending.length && ((f.type === 'add' && isRoutine(f, x)) || size > CROWDED)) {
     const { slope, substeps } = workAside(derivation, target, context);
-    move(f.type === 'add' ? 'derivative.termByTerm' : 'derivative.aside', { f }, slope, substeps);
+    const key = f.type === 'add' ? 'derivative.termByTerm' : 'derivative.aside';
+    move(derivation, target, { key, params: { f } }, slope, substeps);
   } else {
-    move(rule.key, rule.params, rule.result, rule.logarithm && logarithmSteps(derivation, rule, x));
+    move(derivation, target, rule, rule.result, rule.logarithm && logarithmSteps(derivation, rule, x));
     pending.forEach((part) => resolve(derivation, part, context, isWhole && pending.length === 1));
   }
 }

@@ -3,15 +3,14 @@
 // or undefined if it does not apply.
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
-import { expand } from '../../algebra/expand.js';
-import { commonFactorOf, together } from '../../algebra/fractions.js';
+import { expand, needsExpanding } from '../../algebra/expand.js';
+import { commonFactorOf, sharedNumber, together } from '../../algebra/fractions.js';
 import * as P from '../../algebra/polynomial.js';
 
 const MAX_EXPANDED_TERMS = 64;
 
 export const isSum = (a) => a.kind === 'add';
 export const isBelow = (a) => a.kind === 'pow' && C.isNum(a.args[1]) && C.looksNegative(a.args[1]);
-export const sharedNumber = (sum) => C.termsOf(sum).map(C.coefficientOf).reduce(Q.commonFactor, Q.ZERO);
 /** Kept on the fraction, since most moves ask for it. */
 export const valueOf = (fraction) =>
   (fraction.value ??= C.isOne(fraction.bottom) ? fraction.top : C.div(fraction.top, fraction.bottom));
@@ -61,7 +60,7 @@ function termCount(a) {
   return isWholePower ? termCount(a.args[0]) ** C.toNumber(a.args[1]) : 1;
 }
 
-const expandIfShort = (a) => (termCount(a) <= MAX_EXPANDED_TERMS ? expand(a) : a);
+const expandIfShort = (a) => (!needsExpanding(a) || termCount(a) > MAX_EXPANDED_TERMS ? a : expand(a));
 const expandIfSum = (a) => (isSum(a) ? expandIfShort(a) : a);
 const hasFraction = (a) =>
   isBelow(a) || (C.isNum(a) ? !C.isInteger(a) : (isSum(a) || a.kind === 'mul') && a.args.some(hasFraction));

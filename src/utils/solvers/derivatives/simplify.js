@@ -2,6 +2,7 @@
 import { ifDefined, withinBudget } from '../../number/budget.js';
 import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
+import { sharedNumber } from '../../algebra/fractions.js';
 import * as W from '../../expr/written.js';
 import * as F from './fractionMoves.js';
 import { collectingKey, tidyProducts, wereCollected } from './tidy.js';
@@ -30,7 +31,7 @@ const AS_FRACTION = [
 ];
 const BY_SINES = [T.toSinesAndCosines, ...AS_FRACTION];
 
-const hidesNumber = (a) => F.isSum(a) && !Q.isOne(F.sharedNumber(a));
+const hidesNumber = (a) => F.isSum(a) && !Q.isOne(sharedNumber(a));
 
 const ROOT_EXPONENTS = ['1/2', '-1/2', '1/3', '-1/3'];
 

@@ -4,10 +4,16 @@
 import { OUT_OF_BUDGET, spend } from '../number/budget.js';
 import * as Q from '../number/rational.js';
 import { CONSTANT_VALUES, FUNCTIONS, realPower } from '../expr/functions.js';
+import { preciseValue } from './preciseValue.js';
 
 const NO_ARGS = [];
 const MAX_KEY_LENGTH = 40000;
 const SHARED_WHOLES = 64;
+// How much one operation on doubles may magnify their rounding.
+const WORST_MAGNIFYING = 1e4;
+const NUDGE = 1e-12;
+// Past this a nudge could skip a whole turn of an angle.
+const LARGEST_INPUT = 1e9;
 
 const node = (kind, args, key, name, value, hasLetters) => ({
   kind,
@@ -94,6 +100,45 @@ export function withoutCoefficient(a) {
   return a.args.length === 2 ? a.args[1] : (a.rest ??= branch('mul', a.args.slice(1)));
 }
 
+/** `value`, unless doubles have spoilt it and long numbers can do better. */
+const mended = (a, value, isSpoilt) => (isSpoilt && !a.hasLetters ? (preciseValue(a) ?? value) : value);
+
+function sumValue(a, values) {
+  let total = 0;
+  let scale = 0;
+  for (let i = 0; i < a.args.length; i++) {
+    const term = toNumber(a.args[i], values);
+    total += term;
+    scale += Math.abs(term);
+  }
+  return mended(a, total, scale === Infinity || scale > WORST_MAGNIFYING * Math.abs(total));
+}
+
+function productValue(a, values) {
+  let product = 1;
+  let overflows = false;
+  for (let i = 0; i < a.args.length; i++) {
+    const factor = toNumber(a.args[i], values);
+    product *= factor;
+    overflows ||= Math.abs(factor) === Infinity;
+  }
+  return mended(a, product, overflows);
+}
+
+function powerValue(a, values) {
+  const base = toNumber(a.args[0], values);
+  const exponent = toNumber(a.args[1], values);
+  return mended(a, realPower(base, exponent), Math.abs(base) === Infinity || Math.abs(exponent) > WORST_MAGNIFYING);
+}
+
+function callValue(a, values) {
+  const f = FUNCTIONS[a.name].value;
+  const u = toNumber(a.args[0], values);
+  const value = f(u);
+  const isSteady = Math.abs(f(u * (1 + NUDGE)) - value) <= WORST_MAGNIFYING * NUDGE * Math.abs(value);
+  return mended(a, value, Math.abs(u) > LARGEST_INPUT || !(isSteady || Number.isNaN(value)));
+}
+
 /** The value as a double, with `values` by letter; NaN where it is undefined or a letter is missing. */
 export function toNumber(a, values) {
   switch (a.kind) {
@@ -104,13 +149,13 @@ export function toNumber(a, values) {
     case 'sym':
       return values?.[a.name] ?? NaN;
     case 'add':
-      return a.args.reduce((total, term) => total + toNumber(term, values), 0);
+      return sumValue(a, values);
     case 'mul':
-      return a.args.reduce((product, factor) => product * toNumber(factor, values), 1);
+      return productValue(a, values);
     case 'pow':
-      return realPower(toNumber(a.args[0], values), toNumber(a.args[1], values));
+      return powerValue(a, values);
     default:
-      return FUNCTIONS[a.name].value(toNumber(a.args[0], values));
+      return callValue(a, values);
   }
 }
 

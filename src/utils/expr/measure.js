@@ -10,6 +10,8 @@ import { sym } from './written.js';
 
 const EPSILON = Number.EPSILON;
 const SMALLEST_NORMAL = 2.3e-308;
+// Over a wide error these may come back to the same value, so the ends alone do not show how far they move.
+const PERIODIC = /^(sin|cos|tan|sec|csc|cot)$/;
 const NO_LETTERS = {};
 const { abs } = Math;
 
@@ -97,7 +99,7 @@ function call(run, name, argument) {
   const moved = spread(f, u, error, value);
   const atEdge = Number.isNaN(value)
     ? !Number.isNaN(f(u + error)) || !Number.isNaN(f(u - error))
-    : moved > 0.1 && moved > 0.1 * abs(value);
+    : (moved > 0.1 && moved > 0.1 * abs(value)) || (error > 1 && PERIODIC.test(name));
   return atEdge || (value === 0 && name === 'exp') ? undecided(run) : settle(run, value, moved);
 }
 

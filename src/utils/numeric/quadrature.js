@@ -23,6 +23,9 @@ export function compileToEdges(tree, variable) {
   };
 }
 
+/** The share of an integral that is unsure because its bounds, close beside their size, lose digits as doubles. */
+export const boundsBlur = (from, to) => Math.abs((1e-14 * to) / (to - from)) || 0;
+
 /** The stretch next to an open end that is closed in on. Out to infinity it starts past every landmark. */
 function approachTo({ from, to }, side, landmarks) {
   const [point, other] = side > 0 ? [to.x, from.x] : [from.x, to.x];

@@ -9,6 +9,7 @@ const INFINITIES = { inf: Infinity, '-inf': -Infinity };
 const SIGN_SAMPLES = 400;
 
 function judgeNumber(tree, wanted, estimate) {
+  if (!Number.isFinite(wanted)) return cannotTell();
   const noise = estimate ? 1e-6 * Math.abs(wanted) + 1e-9 : 1e-12 * Math.abs(wanted) + 16 * measure(tree).error;
   const isRight = (value, fewestDigits) => isRightToItsDigits(tree, evaluateConstant, value, noise, fewestDigits);
   if (isRight(wanted)) return CORRECT;

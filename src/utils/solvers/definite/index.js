@@ -2,11 +2,10 @@
 import { ifDefined, withinBudget } from '../../number/budget.js';
 import * as C from '../../algebra/canonical.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
-import { measure } from '../../expr/measure.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { integralPieces } from '../../numeric/integralPieces.js';
-import { integrateLayout } from '../../numeric/quadrature.js';
+import { boundsBlur, integrateLayout } from '../../numeric/quadrature.js';
 import { exactAndDecimal } from '../../steps/result.js';
 import { writeDivergence, writeEstimate } from './estimate.js';
 import { evaluateParts } from './evaluateParts.js';
@@ -22,20 +21,14 @@ const CHECK_TOLERANCE = 1e-8;
 
 const undecided = (key, params) => ({ reason: msg(key, params) });
 
-/** The decimal of an exact value, or undefined if quadrature contradicts it. Large terms can cancel in doubles. */
+/** The decimal of an exact value, or undefined if quadrature contradicts it. */
 function confirmedDecimal(exact, numeric, { lower, upper }) {
   const value = C.toNumber(exact);
-  // An underflow, as in 1 − e⁻¹⁰⁰⁰, leaves no error bound and does no harm.
-  const error = C.isNum(exact) ? 0 : measure(writeValue(exact)).error || 0;
-  const isAccurate = error <= 1e-11 * Math.abs(value);
-  if (!numeric) return error <= 1e-8 * Math.abs(value) ? value : undefined;
+  if (!numeric) return Number.isNaN(value) ? undefined : value;
   // A function that is 0 throughout, such as sin²x + cos²x − 1, leaves only rounding to compare with.
   if (C.isZero(exact) && numeric.size < 1e-14 * (upper.approx - lower.approx)) return 0;
-  // Bounds that are close beside their size lose digits as doubles.
-  const blur = (1e-14 * Math.abs(upper.approx)) / (upper.approx - lower.approx) || 0;
-  const allowed = (1e-5 + blur) * numeric.size + 16 * error;
-  if (numeric.diverges || !(Math.abs(value - numeric.value) <= allowed)) return undefined;
-  return isAccurate ? value : numeric.value;
+  const allowed = (1e-5 + boundsBlur(lower.approx, upper.approx)) * numeric.size;
+  return !numeric.diverges && Math.abs(value - numeric.value) <= allowed ? value : undefined;
 }
 
 function isOddAboutZero({ tree, variable, lower, upper }) {

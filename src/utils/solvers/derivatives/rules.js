@@ -125,6 +125,9 @@ function exponentRule(f, x) {
     return outerRule(outer, slope, base, x);
   }
   if (mentions(base, x)) {
+    // With an exponent such as x − x + 2 the base may be negative, and then has no logarithm.
+    const plain = toCanonical(exponent);
+    if (C.isConstant(plain)) return rewriteRule(f, x, W.pow(base, toWritten(plain)));
     const logarithm = W.mul(exponent, W.fn('ln', ungroup(base)));
     return { key: 'derivative.logarithmic', params: { f }, result: W.mul(f, primed(logarithm, x)), logarithm };
   }
@@ -133,8 +136,7 @@ function exponentRule(f, x) {
   return outerRule(outer, (u) => W.mul(outer(u), W.fn('ln', ungroup(base))), exponent, x);
 }
 
-function rewriteRule(f, x) {
-  const same = lower(f);
+function rewriteRule(f, x, same = lower(f)) {
   return { key: 'derivative.rewrite', params: { f, same }, result: primed(same, x) };
 }
 

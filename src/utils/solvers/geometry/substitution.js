@@ -76,10 +76,18 @@ export function substitute(derivation, formula, known, { inDecimals, lookUp, app
     );
   }
 
+  /** The rounded terms of a numerator may cancel, as in b² + c² − a², so it too comes from the caller's result. */
+  function fromResult(node) {
+    const { type, args } = work.line;
+    if (node === work.line || approx === undefined) return approx;
+    const below = type === 'div' && node === args[0] && valueOf(args[1]);
+    return below ? approx * below.approx : undefined;
+  }
+
   function evaluate(operation, node) {
     const parts = node.args.map(valueOf);
     if (!parts.every(({ exact }) => exact))
-      return approximate((node === work.line ? approx : undefined) ?? operation.approx(...parts.map((p) => p.approx)));
+      return approximate(fromResult(node) ?? operation.approx(...parts.map((p) => p.approx)));
     const result = exactly(multipliedOut(operation.exact(...parts.map(({ exact }) => exact))), inDecimals);
     const isOnlyReordered = node.type === 'add' && result.tree.type === 'add' && haveSameTerms(node, result.tree);
     return isOnlyReordered ? { ...result, tree: node } : result;

@@ -9,6 +9,8 @@ import { opposite, others, workOnTriangle } from './triangleLaws.js';
 import { fromOppositeAngle } from './triangleValues.js';
 
 const ONE = W.num(1);
+// In radians. A sum any closer to a half turn would look equal to it in decimals.
+const VISIBLE_GAP = 1e-4;
 const numbered = (name, number) => W.subscript(W.sym(name), W.num(number));
 
 /** Returns the triangles, or undefined where their number cannot be told. */
@@ -67,6 +69,8 @@ export function solveAmbiguousCase(derivation, given, style, { sides, angles: [k
     ? exactAngle(C.sub(C.PI, first.exact), style.unit)
     : approximateAngle(obtuse.angle, style.unit);
   const sum = work.halfTurn.tree;
+  const isHiddenByRounding = !second.exact && Math.abs(angle.approx - first.approx) < VISIBLE_GAP;
+  const added = isHiddenByRounding ? [W.sym(known), numbered(wanted, 2)] : [angle.tree, second.tree];
   derivation
     .note(
       'trigonometry.ssa.twoAngles',
@@ -79,7 +83,7 @@ export function solveAmbiguousCase(derivation, given, style, { sides, angles: [k
     .note(
       sideOrder < 0 ? 'trigonometry.ssa.both' : 'trigonometry.ssa.onlyAcute',
       { obtuse: numbered(wanted, 2), known: W.sym(known), kept: W.eq(W.sym(wanted), numbered(wanted, 1)), sum },
-      comparison(W.add(angle.tree, second.tree), sideOrder, sum),
+      comparison(W.add(...added), sideOrder, sum),
     );
   if (sideOrder > 0) {
     work.found(wanted, first);

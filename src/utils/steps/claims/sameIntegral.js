@@ -6,7 +6,7 @@ import { evaluateConstant } from '../../expr/compile.js';
 import { measure } from '../../expr/measure.js';
 import { collect, plugIn, replace, rewrite, sameHead, sameTree, some } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
-import { integrateNumerically } from '../../numeric/quadrature.js';
+import { boundsBlur, integrateNumerically } from '../../numeric/quadrature.js';
 import { directionsOf, sameLimit } from './sameLimit.js';
 
 const TOLERANCE = 1e-7;
@@ -21,17 +21,22 @@ const asImproper = (line) =>
     isLimit(node) && isIntegral(node.args[0]) ? plugIn(node.args[0], node.variable, node.args[1]) : undefined,
   );
 
-/** {line, size} with a number for each integral, or DIVERGES, or undefined if quadrature cannot tell. */
+/**
+ * {line, size, blur} with a number for each integral, or DIVERGES, or undefined if quadrature cannot tell.
+ * `blur` is how far the rounding of close bounds may move it.
+ */
 function withIntegralsWorked(line) {
-  let [worked, size] = [line, 0];
+  let [worked, size, blur] = [line, 0, 0];
   for (const integral of collect(line, isIntegral)) {
     const [f, ...bounds] = integral.args;
-    const result = integrateNumerically(f, integral.variable, ...bounds.map(evaluateConstant));
+    const [from, to] = bounds.map(evaluateConstant);
+    const result = integrateNumerically(f, integral.variable, from, to);
     if (!result || result.diverges) return result && DIVERGES;
     worked = replace(worked, integral, W.rounded(result.value));
     size += result.size;
+    blur += result.size * boundsBlur(from, to) || 0;
   }
-  return { line: worked, size };
+  return { line: worked, size, blur };
 }
 
 /** At an edge of a domain, as in √(2 − (√2)²), only exact arithmetic can tell that there is a value. */
@@ -50,7 +55,8 @@ function sameValue(first, second) {
   if (some(a.line, isLimit) || some(b.line, isLimit)) return sameLimit({ before: a.line, after: b.line });
   const [p, q] = [a, b].map(({ line }) => measureExactly(line));
   if (p.doubtful || q.doubtful) return undefined;
-  return Math.abs(p.value - q.value) <= TOLERANCE * (a.size + b.size) + 16 * (p.error + q.error);
+  const excess = Math.abs(p.value - q.value) - TOLERANCE * (a.size + b.size) - 16 * (p.error + q.error);
+  return excess <= 0 || (excess <= a.blur + b.blur ? undefined : false);
 }
 
 /** Lines with the same one limit are compared on the way to it, which also works where it does not exist. */

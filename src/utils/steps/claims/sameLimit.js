@@ -11,6 +11,7 @@ import { compareMeasures, sameValues } from '../compare.js';
 const ORDERS = { '<': [-1], '>': [1], '≤': [-1, 0], '≥': [0, 1] };
 
 const isLimit = (node) => node.type === 'limit';
+const overflows = (node) => node.type === 'num' && evaluateConstant(node) === Infinity;
 const all = (verdicts) => (verdicts.includes(false) ? false : verdicts.every(Boolean) || undefined);
 
 /** The sides that a limit node is taken from: −1 for the left and 1 for the right. */
@@ -30,6 +31,7 @@ function valueOf(line, turn) {
   }
   const numberFor = (limit) => W.rounded(Number(valueOf(limit, turn)));
   const numbers = rewrite(line, (node) => (isLimit(node) ? numberFor(node) : undefined));
+  if (some(numbers, overflows)) return undefined;
   const value = evaluateConstant(numbers);
   if (!Number.isFinite(value)) return Number.isNaN(value) ? undefined : value;
   return Math.abs(value) <= 16 * measure(numbers).error ? 0 : value;

@@ -3,7 +3,7 @@ import { withinBudget } from '../../../number/budget.js';
 import * as Q from '../../../number/rational.js';
 import * as C from '../../../algebra/canonical.js';
 import { some } from '../../../expr/traverse.js';
-import { doubles } from './doubles.js';
+import { decimals } from './decimals.js';
 import { fractions } from './fractions.js';
 import { symbolic } from './symbolic.js';
 
@@ -50,5 +50,5 @@ export function withArithmetic(matrices, solve) {
   };
   const entries = [].concat(...matrices.flatMap(({ rows }) => rows));
   if (entries.every(({ exact }) => C.isNum(exact))) return solveIn(fractions(typedInDecimals(entries)));
-  return withinBudget(SYMBOLIC_BUDGET, () => solveIn(symbolic)) ?? solveIn(doubles);
+  return withinBudget(SYMBOLIC_BUDGET, () => solveIn(symbolic)) ?? solveIn(decimals(entries));
 }

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useLatest, useWording } from '../components/ui/index.js';
 import { useDispatch, useSlice } from '../redux/Store.js';
 import { saveSession } from '../redux/sessions.js';
@@ -46,14 +46,14 @@ export function useCalculator(calculator, draft, setDraft) {
     if (!outcome) return;
     setSolved({ ...outcome, inputs: problemInputs, locale: problemLocale, count: solved.count + 1 });
     const math = outcome.solution.results[0]?.math;
-    const save = saveSession({
-      calculatorKey: calculator.key,
-      inputs: problemInputs,
-      locale: problemLocale,
-      resultSummary: math ? wording.text(math) : '',
-    });
-    // The history is out of sight, so it is redrawn after the solution.
-    startTransition(() => dispatch(save));
+    dispatch(
+      saveSession({
+        calculatorKey: calculator.key,
+        inputs: problemInputs,
+        locale: problemLocale,
+        resultSummary: math ? wording.text(math) : '',
+      }),
+    );
   }
 
   function solveWith(base, changes, notation) {

@@ -9,7 +9,7 @@ import { lineAcross, strokePath } from '../../src/utils/plot/paths.js';
 import { curveNear } from '../../src/utils/plot/picking.js';
 import { overlaps, placeLabels } from '../../src/utils/plot/placeLabels.js';
 import { axisTicks, tickText } from '../../src/utils/plot/ticks.js';
-import { createFrame, isInView, moveView } from '../../src/utils/plot/viewport.js';
+import { createFrame, isInView, moveView, scaleView, stillServes } from '../../src/utils/plot/viewport.js';
 import { assertClose, seeded, written } from './support.mjs';
 
 const VIEW = { xMin: -5.1, xMax: 4.9, yMin: -5, yMax: 5 };
@@ -138,4 +138,15 @@ test('a tap finds a steep curve beside it, and nothing far away', () => {
   const steep = { f: (x) => 500 * x };
   assert.equal(curveNear([{ f: () => -4 }, steep], { x: 0.4, y: 3 }, FRAME).curve, steep);
   assert.equal(curveNear([steep], { x: 3, y: 3 }, FRAME), undefined);
+});
+
+test('curves are sampled again only once a pan or a zoom outruns them', () => {
+  const view = { xMin: -10, xMax: 10, yMin: -5, yMax: 5 };
+  assert.ok(stillServes(view, { ...view, xMin: -4, xMax: 16 }));
+  assert.ok(!stillServes(view, { ...view, xMin: -2, xMax: 18 }));
+  assert.ok(!stillServes(view, { ...view, yMin: -9, yMax: 1 }));
+  assert.deepEqual(
+    [0.5, 0.9, 1.5, 2].map((zoom) => stillServes(view, scaleView(view, zoom))),
+    [false, true, true, false],
+  );
 });

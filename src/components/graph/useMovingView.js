@@ -1,10 +1,6 @@
 import { useRef, useState } from 'react';
-import { moveView } from '../../utils/plot/viewport.js';
-import { useSettled } from '../plot/index.js';
+import { moveView, stillServes } from '../../utils/plot/viewport.js';
 import { useLatest } from '../ui/index.js';
-
-const RESAMPLE_MS = 80;
-const RESAMPLE_AT_LEAST_MS = 300;
 
 /**
  * Holds the view while it is panned or pinched, so that only the plot is drawn again, and calls `onRest(view)` after.
@@ -14,15 +10,16 @@ export function useMovingView(view, onRest) {
   const [moved, setMoved] = useState();
   // Events can outrun rendering, so each builds on the last rather than on what is drawn.
   const latest = useRef(undefined);
-  const shown = moved ?? view;
-  const sampled = useSettled(shown, RESAMPLE_MS, RESAMPLE_AT_LEAST_MS, Boolean(moved));
+  const resting = { shown: view, sampled: view };
 
   const move = useLatest((change) => {
-    latest.current = moveView(latest.current ?? view, change);
+    const before = latest.current ?? resting;
+    const shown = moveView(before.shown, change);
+    latest.current = { shown, sampled: stillServes(before.sampled, shown) ? before.sampled : shown };
     setMoved(latest.current);
   });
   const end = useLatest(() => {
-    if (latest.current) onRest(latest.current);
+    if (latest.current) onRest(latest.current.shown);
     latest.current = undefined;
     setMoved(undefined);
   });
@@ -30,5 +27,5 @@ export function useMovingView(view, onRest) {
     move(change);
     end();
   });
-  return { shown, sampled, move, end, jump };
+  return { ...(moved ?? resting), move, end, jump };
 }

@@ -1,26 +1,31 @@
 import { memo } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { UNITS_PER_EM } from '../../utils/notation/typeset/index.js';
 import { useTheme } from '../ui/index.js';
 
 // The changed part is heavier as well as coloured.
 const MARK_WEIGHT = 24;
-const HALO_WEIGHT = 260;
 
 /** Room around a drawing for anti-aliasing, the mark's weight and italics that lean out of their box. */
 export const BLEED = 1.5;
 
-/** A drawing from `typeset` inside an Svg, with its baseline starting at (x, y). `size` is one em; `halo` is a colour to clear behind it. */
-export function MathGlyphs({ drawing, size, x = 0, y = 0, color, halo }) {
+/** A drawing from `typeset` inside an Svg, with its baseline starting at (x, y). `size` is one em. */
+export function MathGlyphs({ drawing, size, x = 0, y = 0, color }) {
   const { colors } = useTheme();
+  const transform = `translate(${x} ${y}) scale(${size / UNITS_PER_EM})`;
   return (
-    <G transform={`translate(${x} ${y}) scale(${size / UNITS_PER_EM})`}>
-      {halo && <Path d={drawing.path} fill={halo} stroke={halo} strokeWidth={HALO_WEIGHT} strokeLinejoin="round" />}
-      {drawing.path !== '' && <Path d={drawing.path} fill={color ?? colors.ink} />}
+    <>
+      {drawing.path !== '' && <Path transform={transform} d={drawing.path} fill={color ?? colors.ink} />}
       {drawing.markedPath !== '' && (
-        <Path d={drawing.markedPath} fill={colors.accent} stroke={colors.accent} strokeWidth={MARK_WEIGHT} />
+        <Path
+          transform={transform}
+          d={drawing.markedPath}
+          fill={colors.accent}
+          stroke={colors.accent}
+          strokeWidth={MARK_WEIGHT}
+        />
       )}
-    </G>
+    </>
   );
 }
 

@@ -43,17 +43,14 @@ export function Handle({ x, y, value = x, valueAt, color, testID, ...control }) 
   }
 
   return (
-    <DragArea
+    <View
       testID={testID}
-      x={left}
-      y={top}
-      onDrag={drag}
-      onRelease={onRelease}
       style={[knobTarget, styles.placed, { transform: [{ translateX: left }, { translateY: top }] }]}
       {...adjustable({ value, ...control })}
     >
       <Knob color={color} />
-    </DragArea>
+      <DragArea x={left} y={top} onDrag={drag} onRelease={onRelease} />
+    </View>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { G, Rect, Text } from 'react-native-svg';
-import { UNITS_PER_EM, typeset } from '../../utils/notation/typeset/index.js';
+import { UNITS_PER_EM, rememberingTypesetter } from '../../utils/notation/typeset/index.js';
 import { placeLabels } from '../../utils/plot/placeLabels.js';
 import { MathGlyphs } from '../math/index.js';
 import { mathSize, memoByValue, useTheme, useWording } from '../ui/index.js';
+import { usePaced } from './Paced.js';
 
 const PADDING = 2;
 const WORD_SIZE = 0.86;
@@ -20,10 +21,20 @@ export const usePlotFontScale = () => Math.min(useTheme().fontScale, LARGEST_SCA
 // SVG text cannot be measured on a phone. From U+2E80 on, scripts are a full em wide.
 const wordWidth = (text) => [...text].reduce((sum, character) => sum + (character >= '\u2E80' ? 1 : 0.6), 0);
 
+const drawingOf = rememberingTypesetter({ inline: true });
+
+const isSameKind = (a, b) => a && b && a.content.type === b.content.type;
+
+/** During a drag, labels move in every frame but keep their `paced` content, unless one has come or gone. */
+function withContentOf(paced, labels) {
+  if (paced?.length !== labels.length) return labels;
+  return labels.map((label, i) => (isSameKind(label, paced[i]) ? { ...label, content: paced[i].content } : label));
+}
+
 function measured(content, em, format) {
   if (typeof content === 'string')
     return { width: wordWidth(content) * WORD_SIZE * em, height: em, baseline: 0.8 * em };
-  const drawing = typeset(content, { format, inline: true });
+  const drawing = drawingOf(content, format);
   const scale = em / UNITS_PER_EM;
   const baseline = drawing.height * scale;
   return { drawing, width: drawing.width * scale, height: baseline + drawing.depth * scale, baseline };
@@ -38,10 +49,11 @@ function measured(content, em, format) {
 export function usePlacedLabels(labels, frame, avoid) {
   const { format } = useWording();
   const em = mathSize.label * usePlotFontScale();
+  const paced = usePaced(labels);
   return useMemo(() => {
     if (!labels?.length) return NO_LABELS;
     const { toX, toY, fromX, width, height } = frame;
-    const sized = labels
+    const sized = withContentOf(paced, labels)
       .filter(Boolean)
       .map((label) => ({ ...label, x: toX(label.x), y: toY(label.y) }))
       .filter(({ x, y }) => x >= -1 && x <= width + 1 && y >= -1 && y <= height + 1)
@@ -55,14 +67,14 @@ export function usePlacedLabels(labels, frame, avoid) {
       avoid?.map((f) => (x) => toY(f(fromX(x)))),
     );
     return sized.flatMap((label, i) => (boxes[i] ? [{ ...label, ...boxes[i] }] : []));
-  }, [labels, frame, avoid, em, format]);
+  }, [labels, paced, frame, avoid, em, format]);
 }
 
-const Label = memoByValue(function Label({ content, drawing, color, left, top, width, height, baseline, em }) {
+const LabelFace = memoByValue(function LabelFace({ content, drawing, color, width, height, baseline, em }) {
   const { colors } = useTheme();
   const fill = color ?? colors.ink;
   return (
-    <G transform={`translate(${left} ${top})`}>
+    <>
       <Rect width={width} height={height} rx={4} fill={colors.surface} fillOpacity={0.82} />
       {drawing ? (
         <MathGlyphs drawing={drawing} size={em} x={PADDING} y={PADDING + baseline} color={fill} />
@@ -78,6 +90,15 @@ const Label = memoByValue(function Label({ content, drawing, color, left, top, w
           {content}
         </Text>
       )}
+    </>
+  );
+});
+
+/** A label that only moves keeps its face. */
+const Label = memoByValue(function Label({ left, top, x, y, side, ...face }) {
+  return (
+    <G transform={`translate(${left} ${top})`}>
+      <LabelFace {...face} />
     </G>
   );
 });

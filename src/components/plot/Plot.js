@@ -1,15 +1,13 @@
-import { useMemo, useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { clamp, createFrame, scaleView, withEqualUnits } from '../../utils/plot/viewport.js';
-import { Directed } from '../ui/index.js';
+import { OVERSCAN, clamp, createFrame, scaleView, withEqualUnits } from '../../utils/plot/viewport.js';
+import { Directed, useWidth } from '../ui/index.js';
 import { Labels, usePlacedLabels } from './Labels.js';
 import { FrameContext, LabelBoxesContext, SamplingContext } from './context.js';
 import { PanZoomArea, ScrubArea } from './gestures.js';
 
 const LIKELY_MARGINS = 66;
-// How much more than the view is sampled, so that a pan uncovers finished curves.
-const OVERSCAN = 1.7;
 
 /**
  * The viewport that all layers draw in, as wide as its container and always left to right. Children are SVG layers
@@ -23,7 +21,7 @@ const OVERSCAN = 1.7;
  *   onPoint     ({x, y}, frame) for a tap or a sideways drag, which leaves the page free to scroll
  *   onMove      ({from, to, zoom}), as moveView takes it, makes the plot pan and zoom; onPoint then gets only taps
  *   onMoveEnd   when the fingers lift or the wheel rests
- *   sampledView while panning, the settled view whose cached curves are moved
+ *   sampledView while panning, the earlier view whose cached curves are moved
  * The drawing is hidden from screen readers: VizFrame's summary speaks for it.
  */
 export function Plot({
@@ -42,9 +40,7 @@ export function Plot({
   testID,
   style,
 }) {
-  const windowWidth = useWindowDimensions().width;
-  const [measured, setMeasured] = useState();
-  const width = measured ?? Math.max(200, windowWidth - LIKELY_MARGINS);
+  const [width, onLayout] = useWidth(LIKELY_MARGINS);
   const tall = Math.round(typeof height === 'function' ? height(width) : (height ?? clamp(0.85 * width, 240, 380)));
   const { xMin, xMax, yMin, yMax } = view;
   const { left = 0, right = 0, top = 0, bottom = 0 } = inset ?? {};
@@ -63,35 +59,37 @@ export function Plot({
   const point = (x, y) => onPoint?.({ x: frame.fromX(x), y: frame.fromY(y) }, frame);
   const share = ([x, y]) => [x / width, y / tall];
   const move = ({ from, to = from, zoom }) => onMove({ from: share(from), to: share(to), zoom });
-  const drawing = (
-    <View aria-hidden style={{ height: tall, overflow: 'hidden', pointerEvents: 'none' }}>
-      <Svg width={width} height={tall}>
-        <SamplingContext value={overscanned ?? frame}>
-          <LabelBoxesContext value={placed}>{children}</LabelBoxesContext>
-        </SamplingContext>
-        <Labels placed={placed} />
-      </Svg>
-    </View>
-  );
 
   return (
-    <Directed
-      testID={testID}
-      style={style}
-      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
-    >
+    <Directed testID={testID} style={[{ height: tall }, style]} onLayout={onLayout}>
       <FrameContext value={frame}>
+        <View aria-hidden style={styles.drawing}>
+          <Svg width={width} height={tall}>
+            <SamplingContext value={overscanned ?? frame}>
+              <LabelBoxesContext value={placed}>{children}</LabelBoxesContext>
+            </SamplingContext>
+            <Labels placed={placed} />
+          </Svg>
+        </View>
         {onMove ? (
-          <PanZoomArea onMove={move} onMoveEnd={onMoveEnd} onTap={point}>
-            {drawing}
-          </PanZoomArea>
-        ) : onPoint ? (
-          <ScrubArea onPoint={point}>{drawing}</ScrubArea>
+          <PanZoomArea onMove={move} onMoveEnd={onMoveEnd} onTap={point} />
         ) : (
-          drawing
+          onPoint && <ScrubArea onPoint={point} />
         )}
         {handles}
       </FrameContext>
     </Directed>
   );
 }
+
+const styles = StyleSheet.create({
+  // A layer of its own, out of the flow, spares a browser from laying out and painting the page in each frame of a drag.
+  drawing: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    ...Platform.select({ web: { contain: 'strict', willChange: 'transform' } }),
+  },
+});

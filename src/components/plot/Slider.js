@@ -5,6 +5,7 @@ import { clamp } from '../../utils/plot/viewport.js';
 import { MathLabel } from '../math/index.js';
 import { AppText, Directed, TOUCH_TARGET, memoByValue, space, useLatest, useTheme } from '../ui/index.js';
 import { Knob, knobTarget } from './Handle.js';
+import { Paced } from './Paced.js';
 import { adjustable } from './adjustable.js';
 import { ScrubArea } from './gestures.js';
 
@@ -25,10 +26,8 @@ const Track = memoByValue(function Track({ caption, color, testID, ...control })
   }
 
   const track = (
-    <ScrubArea
+    <View
       testID={testID}
-      onPoint={slideTo}
-      onRelease={onRelease}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[styles.area, isMaths && styles.fill]}
       {...adjustable(control)}
@@ -37,26 +36,31 @@ const Track = memoByValue(function Track({ caption, color, testID, ...control })
       <View style={[knobTarget, styles.thumb, { transform: [{ translateX: travelled }] }]}>
         <Knob color={color} />
       </View>
-    </ScrubArea>
+      <ScrubArea onPoint={slideTo} onRelease={onRelease} />
+    </View>
   );
 
   return isMaths ? (
     <Directed style={styles.line}>
-      <View aria-hidden style={{ minWidth: 84 * fontScale }}>
-        <MathLabel tree={caption} />
-      </View>
+      <Paced>
+        <View aria-hidden style={{ minWidth: 84 * fontScale }}>
+          <MathLabel tree={caption} />
+        </View>
+      </Paced>
       {track}
     </Directed>
   ) : (
     <View>
-      <View aria-hidden style={styles.line}>
-        <AppText variant="label" style={styles.fill}>
-          {caption ?? label}
-        </AppText>
-        <AppText variant="label" tone="ink">
-          {valueText}
-        </AppText>
-      </View>
+      <Paced>
+        <View aria-hidden style={styles.line}>
+          <AppText variant="label" style={styles.fill}>
+            {caption ?? label}
+          </AppText>
+          <AppText variant="label" tone="ink">
+            {valueText}
+          </AppText>
+        </View>
+      </Paced>
       <Directed>{track}</Directed>
     </View>
   );

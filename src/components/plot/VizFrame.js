@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { Sentence } from '../math/index.js';
 import { Card, Column, memoByValue, space } from '../ui/index.js';
+import { Paced, Pacer } from './Paced.js';
 import { DraggingContext } from './context.js';
-import { useSettled } from './hooks.js';
 
-const SUMMARY_WAIT_MS = 120;
-const SUMMARY_MAX_WAIT_MS = 600;
+const SUMMARY_BEATS = 6;
 
 const SummarySentence = memoByValue(Sentence);
 
@@ -29,11 +28,14 @@ export const Summary = memoByValue(function Summary({ summary }) {
  */
 export function VizFrame({ testID, title, summary, children }) {
   const [dragging, setDragging] = useState(false);
-  const settled = useSettled(summary, SUMMARY_WAIT_MS, SUMMARY_MAX_WAIT_MS, dragging);
   return (
     <Card testID={testID} title={title}>
-      <DraggingContext value={setDragging}>{children}</DraggingContext>
-      <Summary summary={settled} />
+      <Pacer dragging={dragging}>
+        <DraggingContext value={setDragging}>{children}</DraggingContext>
+        <Paced every={SUMMARY_BEATS}>
+          <Summary summary={summary} />
+        </Paced>
+      </Pacer>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ export const FrameContext = createContext();
 export const SamplingContext = createContext();
 /** The boxes that labels took, which the numbers on the axes give way to. */
 export const LabelBoxesContext = createContext();
-/** Told whether a drag is going on, so that the summary can wait. */
+/** Told whether a drag is going on, so that text can wait. */
 export const DraggingContext = createContext(() => {});
 
 /** The Plot's frame, for a layer of your own: {view, width, height, box, xScale, yScale, toX, toY, fromX, fromY}. */

@@ -1,7 +1,8 @@
 // Every gesture on a picture. Only a handle and a pannable plot take a vertical drag; elsewhere the page scrolls.
+// Each area is an empty sheet over its parent, so that redrawing the picture does not set its gestures up again.
 import debounce from 'lodash.debounce';
-import { useContext, useEffect, useMemo, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { memo, useContext, useEffect, useMemo, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLatest } from '../ui/index.js';
 import { DraggingContext } from './context.js';
@@ -20,13 +21,13 @@ const tap = (onTap) =>
     .maxDistance(SLOP)
     .onEnd(({ x, y }, tapped) => tapped && onTap(x, y));
 
-function Area({ gesture, scrolls, ...props }) {
+const Area = memo(function Area({ gesture, scrolls, onPointerMove }) {
   return (
     <GestureDetector gesture={gesture} touchAction={scrolls ? 'pan-y' : 'none'}>
-      <View collapsable={false} {...props} />
+      <View collapsable={false} onPointerMove={onPointerMove} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
-}
+});
 
 /** Reports a pan's events to `follow`, and then gives `release` what that last returned. */
 function reporting(gesture, follow, release, setDragging) {
@@ -70,20 +71,20 @@ function freeDrag(grab, drag, release, setDragging) {
 }
 
 /**
- * A view centred on the pixel (x, y) that is dragged any way. `onDrag(x, y)` gets where its centre should now be,
+ * An area centred on the pixel (x, y) that is dragged any way. `onDrag(x, y)` gets where its centre should now be,
  * and `onRelease` gets what that last returned.
  */
-export function DragArea({ x, y, onDrag, onRelease, ...props }) {
+export function DragArea({ x, y, onDrag, onRelease }) {
   const setDragging = useContext(DraggingContext);
   const grab = useLatest(() => ({ x, y }));
   const drag = useLatest(onDrag);
   const release = useLatest(onRelease);
   const dragging = useMemo(() => freeDrag(grab, drag, release, setDragging), [grab, drag, release, setDragging]);
-  return <Area {...dragging} {...props} />;
+  return <Area {...dragging} />;
 }
 
-/** The same for a view that is tapped or dragged sideways, where `onPoint(x, y)` gets the pixel under the finger. */
-export function ScrubArea({ onPoint, onRelease, ...props }) {
+/** The same for an area that is tapped or dragged sideways, where `onPoint(x, y)` gets the pixel under the finger. */
+export function ScrubArea({ onPoint, onRelease }) {
   const setDragging = useContext(DraggingContext);
   const point = useLatest(onPoint);
   const release = useLatest(onRelease);
@@ -96,11 +97,11 @@ export function ScrubArea({ onPoint, onRelease, ...props }) {
       tap((x, y) => release(point(x, y))),
     );
   }, [point, release, setDragging]);
-  return <Area gesture={gesture} scrolls {...props} />;
+  return <Area gesture={gesture} scrolls />;
 }
 
-/** A view that is panned, pinched and wheeled. `onMove({from, to, zoom})` takes pixels, as `onTap(x, y)` does. */
-export function PanZoomArea({ onMove, onMoveEnd, onTap, children, ...props }) {
+/** An area that is panned, pinched and wheeled. `onMove({from, to, zoom})` takes pixels, as `onTap(x, y)` does. */
+export function PanZoomArea({ onMove, onMoveEnd, onTap }) {
   const element = useRef(undefined);
   const move = useLatest(onMove);
   const end = useLatest(onMoveEnd);
@@ -141,8 +142,8 @@ export function PanZoomArea({ onMove, onMoveEnd, onTap, children, ...props }) {
   }, [zoomAt, end]);
 
   return (
-    <Area gesture={gesture} {...props}>
-      <View ref={element}>{children}</View>
-    </Area>
+    <View ref={element} style={StyleSheet.absoluteFill}>
+      <Area gesture={gesture} />
+    </View>
   );
 }

@@ -2,11 +2,10 @@ import debounce from 'lodash.debounce';
 import { useEffect, useState } from 'react';
 import { CURVE_DASHES, useTheme } from '../ui/index.js';
 
-/** `value` once it has rested for `wait` ms, or at least every `maxWait` ms. With `changing` false, at once. */
-export function useSettled(value, wait, maxWait, changing = true) {
+/** `value` once it has rested for `wait` ms. */
+export function useSettled(value, wait) {
   const [settled, setSettled] = useState(value);
-  const [settle] = useState(() => debounce(setSettled, wait, maxWait && { maxWait }));
-  if (!changing && settled !== value) setSettled(value);
+  const [settle] = useState(() => debounce(setSettled, wait));
   useEffect(() => {
     if (value !== settled) settle(value);
     else settle.cancel();

@@ -12,6 +12,7 @@ export { Grid } from './Grid.js';
 export { Handle } from './Handle.js';
 export { Legend, Swatch } from './Legend.js';
 export { Dots, Marker } from './Marker.js';
+export { Paced } from './Paced.js';
 export { Plot } from './Plot.js';
 export { Region } from './Region.js';
 export { Line, Outline, Segment } from './Segment.js';

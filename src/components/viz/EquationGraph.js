@@ -15,7 +15,7 @@ import {
   viewFor,
 } from '../../utils/plot/equationModel.js';
 import { MathView } from '../math/index.js';
-import { Curve, Grid, Line, Marker, Plot, Slider, VizFrame, useSettled } from '../plot/index.js';
+import { Curve, Grid, Line, Marker, Paced, Plot, Slider, VizFrame, useSettled } from '../plot/index.js';
 import { Button, Column, Row, mathSize, useLatest, useTheme, useWording } from '../ui/index.js';
 
 const NAMES = ['a', 'b', 'c'];
@@ -51,6 +51,8 @@ function Landmarks({ model: { roots, vertex, intercept } }) {
     </>
   );
 }
+
+const Discriminant = ({ model }) => <MathView tree={discriminantLine(model)} size={mathSize.small} />;
 
 const Actions = memo(function Actions({ disabled, onSolve, onReset }) {
   const { t } = useWording();
@@ -122,7 +124,11 @@ export function EquationGraph({ viz, steps, revealed, answerShown, onSolve }) {
           />
         ))}
       </Column>
-      {showsDiscriminant && model.vertex && <MathView tree={discriminantLine(model)} size={mathSize.small} />}
+      {showsDiscriminant && model.vertex && (
+        <Paced>
+          <Discriminant model={model} />
+        </Paced>
+      )}
       <Actions disabled={!moved} onSolve={solveThisOne} onReset={reset} />
     </VizFrame>
   );

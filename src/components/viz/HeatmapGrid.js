@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { UNITS_PER_EM, typeset } from '../../utils/notation/typeset/index.js';
+import { UNITS_PER_EM, rememberingTypesetter } from '../../utils/notation/typeset/index.js';
 import { Directed, TOUCH_TARGET, space, useTheme, useWording } from '../ui/index.js';
 import { HeatmapCell, tintOf } from './HeatmapCell.js';
 
@@ -12,11 +12,7 @@ const HALF_GAP = 10;
 const ARROWS = { ArrowUp: [-1, 0], ArrowDown: [1, 0], ArrowLeft: [0, -1], ArrowRight: [0, 1] };
 
 // Entries mostly stay from one step to the next, so each is typeset once.
-const drawings = new WeakMap();
-function drawingOf(tree, format) {
-  if (drawings.get(tree)?.format !== format) drawings.set(tree, { format, drawing: typeset(tree, { format }) });
-  return drawings.get(tree).drawing;
-}
+const drawingOf = rememberingTypesetter();
 
 /** The halves of [A | I] sit side by side where they fit, and else one above the other. Numbers shrink, then scroll. */
 function layOut({ rows, split }, format, { room, smallest, roomiest, largestEm, fontScale }) {

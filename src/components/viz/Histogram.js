@@ -11,7 +11,7 @@ import {
   statisticsSummary,
 } from '../../utils/plot/histogram.js';
 import { TICK_CHARACTER_WIDTH, tickText } from '../../utils/plot/ticks.js';
-import { Bars, Grid, Handle, Plot, Slider, VizFrame } from '../plot/index.js';
+import { Bars, Grid, Handle, Paced, Plot, Slider, VizFrame } from '../plot/index.js';
 import { AppText, Chip, Directed, Row, space, useTheme, useWording } from '../ui/index.js';
 import { Band, BoxPlot, CentreLines, StatisticsLegend } from './HistogramStatistics.js';
 
@@ -62,7 +62,9 @@ export function Histogram({ viz, answerShown }) {
 
   return (
     <VizFrame testID="viz-histogram" title={text(msg('statistics.histogram.title'))} summary={summary}>
-      <Readout facts={facts} />
+      <Paced>
+        <Readout facts={facts} />
+      </Paced>
       <View>
         <Plot
           testID="histogram-bars"

@@ -2,8 +2,8 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as W from '../../utils/expr/written.js';
 import { MOST_STRIPS, SUM_RULES, areaSummary, createAreaModel } from '../../utils/plot/areaModel.js';
-import { Bars, Curve, Grid, Handle, Legend, Line, Plot, Region, Slider, VizFrame } from '../plot/index.js';
-import { AppText, Button, Chips, Column, Row, space, useTheme, useWording } from '../ui/index.js';
+import { Bars, Curve, Grid, Handle, Legend, Line, Paced, Plot, Region, Slider, VizFrame } from '../plot/index.js';
+import { AppText, Button, Chips, Column, Row, space, useLatest, useTheme, useWording } from '../ui/index.js';
 
 const ABOVE = { series: 0, hatch: 'up' };
 const BELOW = { series: 1, hatch: 'down' };
@@ -56,6 +56,10 @@ export function IntegralArea({ viz, answerShown, onSolve }) {
   const area = answerShown ? model.areaBetween(bounds) : undefined;
   const sum = rule === 'none' ? undefined : { rule, count, ...model.sumBetween(bounds, rule, count) };
   const isMoved = bounds.some((stop, i) => stop !== model.start[i]);
+  const solveThisOne = useLatest(() =>
+    onSolve({ lower: wording.text(ends[0].tree), upper: wording.text(ends[1].tree) }),
+  );
+  const reset = useLatest(() => setBounds(model.start));
   const legend = useMemo(
     () => [
       { content: t('definite.area.above'), kind: 'area', ...ABOVE },
@@ -93,10 +97,12 @@ export function IntegralArea({ viz, answerShown, onSolve }) {
       summary={areaSummary(model, viz.variable, bounds, area, sum)}
     >
       {area && (
-        <View style={styles.readings}>
-          <Reading testID="area-signed" label={t('definite.area.signed')} value={area.value} />
-          <Reading testID="area-total" label={t('definite.area.total')} value={area.total} />
-        </View>
+        <Paced>
+          <View style={styles.readings}>
+            <Reading testID="area-signed" label={t('definite.area.signed')} value={area.value} />
+            <Reading testID="area-total" label={t('definite.area.total')} value={area.total} />
+          </View>
+        </Paced>
       )}
       <Plot view={view} inset={NUMBERS_BELOW} labels={labels} handles={handles}>
         <Grid x={model.inPi ? 'pi' : 'number'} />
@@ -127,9 +133,9 @@ export function IntegralArea({ viz, answerShown, onSolve }) {
           <Button
             label={t('plot.solveThis')}
             disabled={ends[0].x === ends[1].x && !Number.isFinite(ends[0].x)}
-            onPress={() => onSolve({ lower: wording.text(ends[0].tree), upper: wording.text(ends[1].tree) })}
+            onPress={solveThisOne}
           />
-          <Button look="quiet" label={t('plot.reset')} onPress={() => setBounds(model.start)} />
+          <Button look="quiet" label={t('plot.reset')} onPress={reset} />
         </Row>
       )}
     </VizFrame>

@@ -10,16 +10,13 @@ import {
   waveCentre,
 } from '../../utils/plot/unitCircleModel.js';
 import { MathLabel } from '../math/index.js';
-import { VizFrame, useSettled } from '../plot/index.js';
+import { Paced, VizFrame } from '../plot/index.js';
 import { Button, Chip, Column, Row, mathSize, useLatest, useTheme, useWording } from '../ui/index.js';
 import { CirclePlot } from './unitCircle/CirclePlot.js';
 import { ValueCells } from './unitCircle/ValueCells.js';
 import { WavePlot } from './unitCircle/WavePlot.js';
 
 const READOUT_HEIGHT = 32;
-// Numbers follow a drag about ten times a second, which is as fast as they can be read.
-const NUMBERS_WAIT_MS = 50;
-const NUMBERS_MAX_WAIT_MS = 100;
 const PLACING_RULES = ['trigonometry.referenceAngle', 'trigonometry.quadrant.first', 'trigonometry.onAxis'];
 
 const Readout = memo(function Readout({ reading }) {
@@ -66,8 +63,6 @@ export function UnitCircle({ viz, steps, revealed, answerShown, onSolve }) {
   const showsReference = showsValues || steps.slice(0, revealed).some(({ rule }) => PLACING_RULES.includes(rule));
   const shows = useMemo(() => ({ values: showsValues, reference: showsReference }), [showsValues, showsReference]);
   const summary = useMemo(() => circleSummary(reading, name, shows, viz.angle), [reading, name, shows, viz]);
-  const current = useMemo(() => ({ reading, hidden: !showsValues }), [reading, showsValues]);
-  const numbers = useSettled(current, NUMBERS_WAIT_MS, NUMBERS_MAX_WAIT_MS);
 
   const moveTo = (angle) =>
     setPosition((old) => (angle === old.degrees ? old : { degrees: angle, centre: waveCentre(angle, old.centre) }));
@@ -86,11 +81,15 @@ export function UnitCircle({ viz, steps, revealed, answerShown, onSolve }) {
   return (
     <VizFrame testID="viz-unitCircle" title={t('trigonometry.circle.title')} summary={summary}>
       <Column>
-        <Readout reading={numbers.reading} />
+        <Paced>
+          <Readout reading={reading} />
+        </Paced>
         <CirclePlot reading={reading} name={name} shows={shows} control={control} settle={settle} />
         <WavePlot reading={reading} name={name} centre={centre} unit={unit} control={control} settle={settle} />
       </Column>
-      <ValueCells values={numbers.reading.values} hidden={numbers.hidden} picked={name} onPick={setName} />
+      <Paced>
+        <ValueCells values={reading.values} hidden={!showsValues} picked={name} onPick={setName} />
+      </Paced>
       <Controls snaps={snaps} onSnaps={setSnaps} moved={moved} onBack={goBack} onSolve={solveThis} />
     </VizFrame>
   );

@@ -88,3 +88,14 @@ export function viewAround(xs, ys, padding = 0.15) {
   const [yMin, yMax] = paddedRange(ys, padding);
   return { xMin, xMax, yMin, yMax };
 }
+
+/** How much more than a pannable view is sampled, so that a pan uncovers finished curves. */
+export const OVERSCAN = 1.7;
+const COARSEST_SAMPLING = 1.3;
+
+/** Whether curves sampled for the view `sampled` still fill `view`, and finely enough. */
+export function stillServes(sampled, view) {
+  const { xMin, xMax, yMin, yMax } = scaleView(sampled, OVERSCAN);
+  const fills = xMin <= view.xMin && view.xMax <= xMax && yMin <= view.yMin && view.yMax <= yMax;
+  return fills && sampled.xMax - sampled.xMin <= COARSEST_SAMPLING * (view.xMax - view.xMin);
+}

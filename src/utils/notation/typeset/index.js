@@ -24,3 +24,12 @@ export const typeset = (tree, options = {}) => drawing(paragraph(boxesOf(tree, o
 export function typesetPieces(tree, { maxWidth, format }) {
   return breakLines(boxesOf(tree, { format, inline: true }), maxWidth).map(({ box }) => drawing(box));
 }
+
+/** Returns a function (tree, format) that typesets with `options`, and remembers the drawing of each tree. */
+export function rememberingTypesetter(options) {
+  const known = new WeakMap();
+  return (tree, format) => {
+    if (known.get(tree)?.format !== format) known.set(tree, { format, drawing: typeset(tree, { ...options, format }) });
+    return known.get(tree).drawing;
+  };
+}

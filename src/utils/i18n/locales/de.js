@@ -332,7 +332,7 @@ export default {
     exclude: {
       all: 'Ein Nenner darf nicht null sein. Notiere also, welche Werte {{x}} nicht annehmen darf.',
       one: '{{denominator}} darf nicht 0 sein.',
-      kept: 'Vergleiche mit dem ersten Schritt: {{conditions}}. Nichts davon war ausgeschlossen, das Ergebnis gilt also.',
+      kept: 'Vergleiche mit dem ersten Schritt: {{conditions}}. Keiner der gefundenen Werte ist ausgeschlossen, das Ergebnis gilt also.',
       oneLeft:
         'Im ersten Schritt wurde {{rejected}} ausgeschlossen, weil dort ein Nenner 0 ist. Nur der andere Wert ist eine Lösung.',
       noneLeft:
@@ -1071,7 +1071,7 @@ export default {
     collect: 'Fasse gleichartige Terme und Potenzen zusammen und streiche Funktionen, die sich aufheben.',
     factor: 'Zähler und Nenner sind bei {{value}} beide 0, haben also einen gemeinsamen Faktor. Faktorisiere sie.',
     cancelZero:
-      '{{variable}} liegt nahe bei {{point}}, ist aber nicht gleich. Also ist {{factor}} nicht 0 und lässt sich kürzen.',
+      '{{variable}} liegt nahe bei {{point}}, nimmt diesen Wert aber nicht an. Also ist {{factor}} nicht 0 und lässt sich kürzen.',
     cancel: 'Fasse die Potenzen von {{factor}} zusammen.',
     combine: 'Bringe die Terme auf den Hauptnenner {{denominator}}.',
     oneFraction: 'Löse den Doppelbruch auf.',
@@ -1646,7 +1646,7 @@ export default {
       fourth: '{{angle}} endet im IV. Quadranten, rechts unten, wo x positiv und y negativ ist.',
     },
     referenceAngle:
-      'Der Bezugswinkel ist der spitze Winkel zur x-Achse. Ihr nächster Teil liegt bei {{axis}}, also bilde die Differenz.',
+      'Der Bezugswinkel ist der spitze Winkel zur x-Achse. Die nächstgelegene Halbachse liegt bei {{axis}}, also bilde die Differenz.',
     acute: {
       halfSquare:
         '{{angle}} ist ein besonderer Winkel. Sein rechtwinkliges Dreieck ist ein halbes Quadrat. Bei der Hypotenuse 1 sind also beide Katheten {{side}}.',

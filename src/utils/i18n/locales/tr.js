@@ -264,7 +264,7 @@ export default {
     root: {
       zero: 'Sıfırın karekökü sıfırdır; eklemek ya da çıkarmak bir şeyi değiştirmez.',
       imaginary: 'Hiçbir gerçek sayının karesi negatif değildir, bu yüzden {{unit}} kullan.',
-      exact: '{{square}}, {{root}} sayısının karesidir; yani kök işareti kalkar.',
+      exact: '{{root}} sayısının karesi {{square}} eder; yani kök işareti kalkar.',
       fraction: '{{fraction}} kesrinin paydası tam kare; payın ve paydanın karekökünü ayrı ayrı al.',
       squareFactor: '{{split}} olduğundan tam kare olan {{factor}} çarpanını kök dışına çıkar.',
     },
@@ -876,7 +876,7 @@ export default {
       summary: '{{inner}} için değişken değiştirince {{fact}} bulunur.',
     },
     parts: {
-      simpler: '{{factor}} türevi alınınca basitleşir; onu {{u}} seç ve kısmi integrasyon uygula.',
+      simpler: '{{factor}} çarpanı, türevi alınınca basitleşir; onu {{u}} seç ve kısmi integrasyon uygula.',
       returns: 'Aynı integrali yeniden elde etmek için {{factor}} çarpanını {{u}} seçerek kısmi integrasyon uygula.',
       pieces: 'Diğer iki parçayı bulmak için {{u}} ifadesinin türevini, {{dv}} ifadesinin integralini al.',
       apply: 'Parçaları {{formula}} formülünde yerine koy.',
@@ -1036,7 +1036,7 @@ export default {
     collect: 'Benzer terimleri ve kuvvetleri birleştir, birbirinin tersi olan fonksiyonları kaldır.',
     factor: '{{value}} için pay da payda da 0 olduğundan ortak bir çarpanları var. İkisini de çarpanlara ayır.',
     cancelZero:
-      '{{variable}}, {{point}} değerine yakın, ama eşit değil; bu yüzden {{factor}} sıfır değildir ve sadeleşir.',
+      '{{variable}} değişkeni {{point}} değerine yakın, ama eşit değil; bu yüzden {{factor}} sıfır değildir ve sadeleşir.',
     cancel: '{{factor}} ifadesinin kuvvetlerini birleştir.',
     combine: 'Terimleri {{denominator}} ortak paydasında yaz.',
     oneFraction: 'İç içe kesirlerden kurtul.',
@@ -1081,8 +1081,8 @@ export default {
       differ: 'Soldan {{left}}, sağdan {{right}} bulunur. Bunlar farklı olduğundan iki yönlü limit yoktur.',
     },
     table: {
-      near: '{{variable}}, {{point}} değerine yaklaşırken ifadenin aldığı değerlerle karşılaştır.',
-      slow: 'İşte {{variable}}, {{point}} değerine yaklaşırken alınan bazı değerler. Bu kadar kısa bir tablo sonunda ne olacağını gösteremez.',
+      near: '{{variable}} değişkeni {{point}} değerine yaklaşırken ifadenin aldığı değerlerle karşılaştır.',
+      slow: 'İşte {{variable}} değişkeni {{point}} değerine yaklaşırken alınan bazı değerler. Bu kadar kısa bir tablo sonunda ne olacağını gösteremez.',
       none: 'Buradaki değerler güvenilir bir tabloya konamayacak kadar uç.',
       estimate: 'Değerlerin gidişini sürdürmek bir tahmin verir. Tablo limiti sezdirir, ama kanıtlamaz.',
       undefined: 'tanımsız',
@@ -1172,7 +1172,7 @@ export default {
       scale: 'Pivotu 1 olsun diye {{row}}. satırı {{pivot}} ile böl: {{operation}}.',
       clear: '{{pivotRow}}. satırdaki 1 pivotuyla {{row}}. satırdaki {{entry}} elemanını 0 yap: {{operation}}.',
       clearByRatio:
-        '{{row}}. satırdaki {{entry}}, {{pivot}} pivotunun {{factor}} katı; öyleyse şu işlem onu 0 yapar: {{operation}}.',
+        '{{row}}. satırdaki {{entry}} elemanı, {{pivot}} pivotunun {{factor}} katı; öyleyse şu işlem onu 0 yapar: {{operation}}.',
       arithmetic: '{{row}}. satırı eleman eleman hesapla.',
       swapBetter: '{{row}}. satırdaki {{pivot}} daha uygun bir pivot; onu yukarı al: {{operation}}.',
     },
@@ -1397,7 +1397,7 @@ export default {
       successesGuide: '0 ile n arasında bir tam sayı',
       tooManySuccesses: 'Başarı sayısı deneme sayısını aşamaz; k en çok {{n}} olabilir.',
       chance: 'Başarı olasılığı',
-      chanceGuide: '0 ile 1 arasında, örneğin 0,25; 1/6 veya %30',
+      chanceGuide: '0 ile 1 arasında, örneğin 0,25; 1/6 veya 30%',
       bound: 'Değer',
       sd: 'Standart sapma',
     },

@@ -33,7 +33,7 @@ export function Screen({ title, onBack, actions, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
           {onBack && <IconButton icon="arrow-back" mirrors label={t('ui.back')} onPress={onBack} />}
-          <AppText variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+          <AppText variant="title" maxFontSizeMultiplier={1.3} style={[styles.title, onBack && styles.pushedTitle]}>
             {title}
           </AppText>
           {actions}
@@ -68,6 +68,7 @@ export function Pane({ flex = 1, maxWidth, ...props }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  pushedTitle: { fontSize: 22, lineHeight: 30 },
   title: { flexGrow: 1, flexShrink: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, paddingHorizontal: space.xs },
   barWithoutBack: { paddingStart: space.md },

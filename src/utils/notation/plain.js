@@ -20,6 +20,11 @@ const TIGHT = new Set([
   'differential',
 ]);
 
+/** Whether a slash after it would seem to divide only its last part. */
+const endsLoosely = ({ type, args }) =>
+  ['add', 'div', 'limit', 'integral', 'sum'].includes(type) ||
+  (['neg', 'mul'].includes(type) && endsLoosely(args[args.length - 1]));
+
 function print(root, ascii) {
   const inBrackets = (node) => (node.type === 'group' ? text(node) : `(${text(node)})`);
   const tight = (node) => (TIGHT.has(node.type) ? text(node) : inBrackets(node));
@@ -63,7 +68,7 @@ function print(root, ascii) {
       case 'mul':
         return product(node);
       case 'div':
-        return `${['add', 'div', 'limit', 'integral', 'sum'].includes((a.type === 'neg' ? a.args[0] : a).type) ? inBrackets(a) : text(a)}/${b.type === 'pow' ? text(b) : tight(b)}`;
+        return `${endsLoosely(a) ? inBrackets(a) : text(a)}/${b.type === 'pow' ? text(b) : tight(b)}`;
       case 'pow':
         return isFunctionPower(node) && !ascii ? call(a, `^${text(b)}`) : `${text(a)}^${script(b)}`;
       case 'fn':

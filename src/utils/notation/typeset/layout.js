@@ -67,7 +67,12 @@ function product({ args, signs }, style) {
     const apart = isWordLike(factor) || isWordLike(args[i - 1]);
     const between = signs[i]
       ? infix(signs[i], THIN, style, PENALTY.product)
-      : [gap(apart ? THIN : 15, style, factor.args.length ? PENALTY.product : undefined)];
+      : [
+          {
+            ...gap(apart ? THIN : 15, style, factor.args.length ? PENALTY.product : undefined),
+            lead: () => infix('·', THIN, style).slice(1),
+          },
+        ];
     return [...between, ...layout(factor, style)];
   });
 }

@@ -1,4 +1,5 @@
 // Breaks a run of boxes into lines. A box with a `penalty` is a gap where a line may break; lower is better.
+// Its `lead` gives what then starts the next line, such as the dot of a product that had none.
 import { at, row, stack } from './boxes.js';
 
 export const PENALTY = { forced: -1, list: 0, relation: 1, sum: 2, product: 4, bracket: 3 };
@@ -29,7 +30,7 @@ export function breakLines(boxes, maxWidth) {
   for (let start = 0; start < boxes.length;) {
     const indent = boxes[start - 1]?.penalty > PENALTY.list ? INDENT : 0;
     const end = bestBreak(boxes, start, maxWidth - indent);
-    lines.push({ box: row(boxes.slice(start, end)), indent });
+    lines.push({ box: row([...(boxes[start - 1]?.lead?.() ?? []), ...boxes.slice(start, end)]), indent });
     start = end + 1;
   }
   return lines;

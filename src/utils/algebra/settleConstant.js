@@ -4,6 +4,7 @@ import * as Q from '../number/rational.js';
 import * as C from './canonical.js';
 import { expand } from './expand.js';
 import { splitFraction, together } from './fractions.js';
+import { preciseValue } from './preciseValue.js';
 
 const primeLogarithms = (whole) =>
   C.add(...factorize(whole).map(([prime, count]) => C.mul(C.num(count), C.fn('ln', C.num(Q.of(prime))))));
@@ -28,7 +29,7 @@ export function settleConstant(a) {
   if (C.constantSign(a) !== undefined) return a;
   const [numerator] = splitFraction(together(splitLogarithms(a)));
   if (C.isZero(expand(numerator))) return C.ZERO;
-  return a.kind === 'fn' && C.constantSign(a.args[0]) && Math.abs(C.toNumber(a.args[0])) < 1e-6 ? a : undefined;
+  return C.isConstant(a) && preciseValue(a) ? a : undefined;
 }
 
 export function shortestConstant(a) {

@@ -9,7 +9,7 @@ import { judgeAntiderivative, judgeDerivative } from '../solvers/attempt/functio
 import { STATEMENTS, readStatement, readValue, readValues } from '../solvers/attempt/read.js';
 import { judgeRoots } from '../solvers/attempt/roots.js';
 import { judgeDefinite, judgeLimit } from '../solvers/attempt/values.js';
-import { cannotTell } from '../solvers/attempt/verdict.js';
+import { CORRECT, cannotTell } from '../solvers/attempt/verdict.js';
 import { readInputs, solve } from './run.js';
 
 const JUDGING_BUDGET = 1000000;
@@ -44,16 +44,33 @@ function readNumber(text, { locale }) {
   return { tree, shown: tree };
 }
 
+function ifReadable(read) {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    return undefined;
+  }
+}
+
 export const rootsCheck = check({
   guideKey: 'attempt.guide.roots',
   extraKeys: ['±'],
   statements: ['none', 'all'],
   read(text, { locale }) {
-    const trees = readValues(text, { locale, constant: true, plusMinus: true, imaginary: true });
+    const options = { locale, constant: true, plusMinus: true, imaginary: true };
+    const trees = readValues(text, options);
     if (trees.length === 0) throw new InputError(msg('input.empty'));
-    return { trees, shown: W.list(...trees) };
+    const otherReading =
+      /\d,\d/.test(text) && ifReadable(() => readValues(text, { ...options, otherComma: true, whole: true }));
+    return { trees, otherReading, shown: W.list(...trees) };
   },
-  judge: (attempt, _, solved) => judgeRoots(attempt, solved()),
+  // "1,5" is one value or two, and the student is given the reading that is right.
+  judge(attempt, _, solved) {
+    const solution = solved();
+    const isRightOtherwise = attempt.otherReading && judgeRoots({ trees: attempt.otherReading }, solution) === CORRECT;
+    return isRightOtherwise ? CORRECT : judgeRoots(attempt, solution);
+  },
 });
 
 export const derivativeCheck = check({

@@ -89,6 +89,12 @@ function readWord(tokens, typed, position, isCalled) {
 }
 
 function numberToken(numeral, after, position, options) {
+  // 0.(3) is a recurring decimal in many schools, and never 0 times 3.
+  const recurring = /\D$/.test(numeral) && /^\(\d+\)/.exec(after);
+  if (recurring) {
+    const text = numeral + recurring[0];
+    throw new InputError(msg('input.badNumber', { text }), position, text.length);
+  }
   const digits = readNumeral(numeral, position, options);
   const isWhole = !digits.includes('.');
   const tree = literal(Q.fromDecimal(digits), isWhole ? undefined : digits);

@@ -1,12 +1,13 @@
 // The numerical value of a definite integral, proper or not.
 import { compile } from '../expr/compile.js';
+import { measure } from '../expr/measure.js';
 import { countNodes } from '../expr/traverse.js';
 import { pointAt } from './endProfile.js';
 import { integralPieces } from './integralPieces.js';
 import { integrateToEnd } from './openEnd.js';
 import { phasesOf } from './searchGrid.js';
 import { adaptiveSimpson } from './simpson.js';
-import { landmarksOf, startingEdges } from './startingPanels.js';
+import { UNEVEN_SHARES, landmarksOf, startingEdges } from './startingPanels.js';
 import { valueNear } from './valueNear.js';
 
 const MAX_VALUES = 160000;
@@ -25,6 +26,13 @@ export function compileToEdges(tree, variable) {
 
 /** The share of an integral that is unsure because its bounds, close beside their size, lose digits as doubles. */
 export const boundsBlur = (from, to) => Math.abs((1e-14 * to) / (to - from)) || 0;
+
+/** The area that rounding in the integrand may add, as in (1 − cos x)/x² close to 0, between finite bounds. */
+export function roundingArea(tree, variable, from, to) {
+  if (to - from === Infinity) return 0;
+  const errors = UNEVEN_SHARES.map((share) => measure(tree, variable, from + share * (to - from)).error);
+  return Math.min(...errors.map((error) => (Number.isFinite(error) ? error : 0))) * (to - from);
+}
 
 /** The stretch next to an open end that is closed in on. Out to infinity it starts past every landmark. */
 function approachTo({ from, to }, side, landmarks) {

@@ -18,6 +18,11 @@ export const STATEMENTS = {
 
 const CONJUNCTIONS = / (or|and|o|y|ou|et|oder|und|или|и|veya|ve|أو|و|या|और|atau|dan|hoặc|và) |[;\n∨或和]|または/gi;
 
+const NAME = '[a-zα-ω][_\\d₁₂]*\\s*[=≈]';
+const NAMED = new RegExp(`^\\s*${NAME}`, 'i');
+// The space in "x = 1 x = 2".
+const NEXT_NAME = new RegExp(`([^\\s=≈])\\s(?=\\s*${NAME})`, 'gi');
+
 const blank = (text) => ' '.repeat(text.length);
 
 /** Without a name in front, such as "f′(x) =" or "x₁ ≈". */
@@ -30,8 +35,14 @@ export function readStatement(text, names) {
 
 export const readValue = (text, options) => parse(withoutName(normalizeCharacters(text)), options);
 
-/** A list of values, such as "x = 1 or x = −2" or "{1; 2,5}", as trees. */
-export function readValues(typed, { locale, ...options }) {
+/** Only the unknown itself may stand before a solution: "2x = 3" does not say that x is 3. */
+const withoutUnknown = (item) => (NAMED.test(item) ? withoutName(item) : item);
+
+/**
+ * A list of values, such as "x = 1 or x = −2" or "{1; 2,5}", as trees. A comma between digits separates where the
+ * locale has no decimal comma and nothing else separates; `otherComma` reads it the other way.
+ */
+export function readValues(typed, { locale, otherComma = false, ...options }) {
   if (typed.length > MAX_EXPRESSION_LENGTH)
     throw new InputError(msg('input.tooLong', { limit: MAX_EXPRESSION_LENGTH }));
   let text = normalizeCharacters(typed)
@@ -39,12 +50,12 @@ export function readValues(typed, { locale, ...options }) {
     .replace(/^(\s*)\{([^{}]*)\}\s*$/, '$1 $2')
     .replace(/([a-z]_?[\d₁₂]),(?=[\d₁₂]\s*[=≈])/gi, '$1_')
     .replace(CONJUNCTIONS, (word) => ';'.padEnd(word.length))
+    .replace(NEXT_NAME, '$1;')
     .replace(/,(?!\d)|([^\d]),/g, (_, before = '') => `${before};`);
-  // A comma between digits separates only where it cannot be meant as a decimal mark.
-  if (numberMarks(locale).decimal !== ',' && !text.includes(';')) text = text.replace(/,/g, ';');
+  if ((numberMarks(locale).decimal === ',') === otherComma && !text.includes(';')) text = text.replace(/,/g, ';');
   let start = 0;
   return text.split(';').flatMap((item) => {
-    const padded = withoutName(item).padStart((start += item.length + 1) - 1);
+    const padded = withoutUnknown(item).padStart((start += item.length + 1) - 1);
     return item.trim() ? [parse(padded, { locale, ...options }).tree] : [];
   });
 }

@@ -58,10 +58,9 @@ function judgeStatement(statement, { roots = [], solutions }) {
 export function judgeRoots({ statement, trees = [] }, { status, problem, values }) {
   const [{ name: variable } = { name: 'x' }] = collect(problem, (node) => node.type === 'sym');
   const given = trees.flatMap(alternatives).map(withImaginaryRoots);
-  if (status !== 'ok') {
-    const exact = given.filter((tree) => !some(tree, (node) => node.text));
-    return exact.map((tree) => bySubstitution(tree, problem, variable)).find(Boolean) ?? cannotTell();
-  }
+  const exact = given.filter((tree) => !some(tree, (node) => node.text));
+  const failure = () => exact.map((tree) => bySubstitution(tree, problem, variable)).find(Boolean);
+  if (status !== 'ok') return failure() ?? cannotTell();
   if (statement) return judgeStatement(statement, values);
   if (values.solutions === 'all') return incorrect('attempt.missingRoot');
   if (given.some((tree) => Number.isNaN(part(tree, 0) + part(tree, 1)))) return cannotTell();
@@ -75,5 +74,5 @@ export function judgeRoots({ statement, trees = [] }, { status, problem, values 
       bySubstitution(stray, problem, variable) ?? incorrect('attempt.notARoot', { value: W.eq(W.sym(variable), stray) })
     );
   const complete = given.length >= roots.length && roots.every((root) => given.some((tree) => isRoot(tree, root)));
-  return complete ? CORRECT : incorrect('attempt.missingRoot');
+  return complete ? (failure() ?? CORRECT) : incorrect('attempt.missingRoot');
 }

@@ -5,7 +5,7 @@ import { toCanonical } from '../../algebra/toCanonical.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { integralPieces } from '../../numeric/integralPieces.js';
-import { boundsBlur, integrateLayout } from '../../numeric/quadrature.js';
+import { boundsBlur, integrateLayout, roundingArea } from '../../numeric/quadrature.js';
 import { exactAndDecimal } from '../../steps/result.js';
 import { writeDivergence, writeEstimate } from './estimate.js';
 import { evaluateParts } from './evaluateParts.js';
@@ -18,17 +18,27 @@ import { partsOf } from './parts.js';
 const EXACT_BUDGET = 250000;
 const LONGEST_USEFUL_VALUE = 90;
 const CHECK_TOLERANCE = 1e-8;
+const SHOWN_TOLERANCE = 1e-5;
 
 const undecided = (key, params) => ({ reason: msg(key, params) });
 
 /** The decimal of an exact value, or undefined if quadrature contradicts it. */
-function confirmedDecimal(exact, numeric, { lower, upper }) {
+function confirmedDecimal(exact, numeric, { tree, variable, lower, upper }) {
   const value = C.toNumber(exact);
   if (!numeric) return Number.isNaN(value) ? undefined : value;
   // A function that is 0 throughout, such as sin²x + cos²x − 1, leaves only rounding to compare with.
   if (C.isZero(exact) && numeric.size < 1e-14 * (upper.approx - lower.approx)) return 0;
-  const allowed = (1e-5 + boundsBlur(lower.approx, upper.approx)) * numeric.size;
-  return !numeric.diverges && Math.abs(value - numeric.value) <= allowed ? value : undefined;
+  if (numeric.diverges) return undefined;
+  const excess = Math.abs(value - numeric.value) - (1e-5 + boundsBlur(lower.approx, upper.approx)) * numeric.size;
+  return excess <= 0 || excess <= 16 * roundingArea(tree, variable, lower.approx, upper.approx) ? value : undefined;
+}
+
+/** Whether quadrature alone knows the digits that would be shown. An estimate of 0 is held against the whole area. */
+function isSure({ value, size, error }, { tree, variable, lower, upper }) {
+  const rounding = roundingArea(tree, variable, lower.approx, upper.approx);
+  return (
+    error + rounding + boundsBlur(lower.approx, upper.approx) * size <= SHOWN_TOLERANCE * (Math.abs(value) || size)
+  );
 }
 
 function isOddAboutZero({ tree, variable, lower, upper }) {
@@ -61,6 +71,7 @@ function work(derivation, problem) {
     return { method: 'symmetry', exact: C.ZERO, approx: 0 };
   }
   if (converges) {
+    if (!isSure(numeric, problem)) return undecided('definite.undecided');
     writeEstimate(derivation, problem, parts, numeric);
     return { method: 'simpson', approx: numeric.value, estimate: true };
   }

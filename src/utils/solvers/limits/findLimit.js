@@ -36,7 +36,13 @@ export function withinDomain(tree, approach, values = approach.places.map((place
  * is found. `kind` is 'finite', 'inf', '-inf' or 'none', the last with `why` and, where the sides differ, `left` and
  * `right`. `side` is narrower than the one asked for where the expression has values on one side only.
  */
-export function findLimit(tree, variable, point, side = 'both') {
+export function findLimit(tree, variable, point, side) {
+  const worked = workLimit(tree, variable, point, side);
+  return worked?.unconfirmed ? undefined : worked;
+}
+
+/** As findLimit, but gives {unconfirmed: outcome} where the steps come to something that the check does not. */
+export function workLimit(tree, variable, point, side = 'both') {
   const asked = createApproach(variable, point, side);
   const values = asked.places.map((place) => seriesLimit(tree, place));
   const approach = withinDomain(tree, asked, values);
@@ -54,6 +60,7 @@ export function findLimit(tree, variable, point, side = 'both') {
     );
   const solved = withinBudget(BUDGET, () => solveLimit(plain(tree), { approach, isFirst: true }));
   const inDomain = approach === asked ? values : values.filter((value) => value !== NO_VALUES);
-  if (!solved || !isConfirmed(solved.outcome, inDomain)) return undefined;
+  if (!solved) return undefined;
+  if (!isConfirmed(solved.outcome, inDomain)) return { unconfirmed: solved.outcome };
   return { ...solved.outcome, steps: [...d.steps, ...solved.steps], method: solved.method, side: approach.side };
 }

@@ -4,7 +4,7 @@ import * as W from '../../expr/written.js';
 import { exactAndDecimal } from '../../steps/result.js';
 import { createApproach } from './approach.js';
 import { estimateLimit } from './estimate.js';
-import { findLimit, withinDomain } from './findLimit.js';
+import { withinDomain, workLimit } from './findLimit.js';
 import { methodOf } from './methods.js';
 import { hasValue, isFiniteLimit, outcomeTree } from './outcome.js';
 import { valueTable } from './table.js';
@@ -57,9 +57,10 @@ function picture(tree, outcome, approach) {
 
 export function limitSolution(tree, variable, point, side) {
   const asked = createApproach(variable, point, side);
-  const found = findLimit(tree, variable, point, side);
+  const worked = workLimit(tree, variable, point, side);
+  const found = worked?.unconfirmed ? undefined : worked;
   const approach = found ? asked.from(found.side) : (withinDomain(tree, asked) ?? asked);
-  const outcome = found ?? estimateLimit(tree, approach);
+  const outcome = found ?? estimateLimit(tree, approach, worked?.unconfirmed);
 
   const d = approach.derive(tree);
   const values = valueTable(tree, approach);

@@ -51,8 +51,9 @@ export function workOnTriangle(derivation, given, { unit, inDecimals }) {
     return quantity;
   }
 
-  function evaluate(formula, approx) {
-    const lookUp = ({ name, args }) => circularValue(name, parts[args[0].name]);
+  const valueOfCall = ({ name, args }) => circularValue(name, parts[args[0].name]);
+
+  function evaluate(formula, approx, lookUp = valueOfCall) {
     const known = Object.fromEntries(
       lettersIn(formula)
         .sort(inUsualOrder)
@@ -132,7 +133,10 @@ export function workOnTriangle(derivation, given, { unit, inDecimals }) {
     sideBySines(name, pair, approx) {
       const sine = sineOf(opposite(name));
       const formula = W.div(W.mul(sym(pair), sine), sineOf(opposite(pair)));
-      const { substituted, result, values, options } = evaluate(formula, approx);
+      // A rounded angle near a half turn has lost the digits of its sine, which the sides still hold.
+      const fromSides = () => approximate((approx / parts[pair].approx) * valueOfCall(sineOf(opposite(pair))).approx);
+      const lookUp = (call) => (call === sine && !parts[opposite(name)].exact ? fromSides() : valueOfCall(call));
+      const { substituted, result, values, options } = evaluate(formula, approx, lookUp);
       found(name, result);
       derivation
         .note(

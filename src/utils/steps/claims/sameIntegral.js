@@ -46,12 +46,19 @@ function measureExactly(line) {
   return exact ? measure(toWritten(exact)) : measured;
 }
 
+/** Whether the limits in a line take it to ∞ or −∞. */
+function isEndless(line) {
+  if (!some(line, isLimit)) return false;
+  const [up, down] = [W.INFINITY, W.neg(W.INFINITY)].map((after) => sameLimit({ before: line, after }));
+  return up || down;
+}
+
 function sameValue(first, second) {
   const lines = [first, second].map(asImproper);
   if (sameTree(...lines)) return true;
   const [a, b] = lines.map(withIntegralsWorked);
   if (!a || !b) return undefined;
-  if (a === DIVERGES || b === DIVERGES) return a === b;
+  if (a === DIVERGES || b === DIVERGES) return a === b || isEndless((a === DIVERGES ? b : a).line);
   if (some(a.line, isLimit) || some(b.line, isLimit)) return sameLimit({ before: a.line, after: b.line });
   const [p, q] = [a, b].map(({ line }) => measureExactly(line));
   if (p.doubtful || q.doubtful) return undefined;

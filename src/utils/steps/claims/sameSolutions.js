@@ -83,7 +83,9 @@ function casesOf(line) {
   return hasSigns ? [W.group, W.neg].map((sign) => withSign(difference, sign)) : [difference];
 }
 
-/** Discs around the solutions, or 'all'. */
+const isRuledOut = (root, divisors) => divisors.some((divisor) => D.mayBeZero(D.valueAt(divisor, root)));
+
+/** Discs around the solutions, or 'all'. Discs that may hold an excluded value go to `context.dropped` instead. */
 function solutionsOf(line, context, ruledOut) {
   const sets = casesOf(line).map((difference) => {
     const { top, divisors } = asFraction(difference, context);
@@ -94,15 +96,21 @@ function solutionsOf(line, context, ruledOut) {
     const roots = D.rootsOf(polynomial);
     if (!roots?.every(({ error }) => Number.isFinite(error))) cannotTell();
     const forbidden = [...divisors, ...ruledOut];
-    return roots.filter((root) => !forbidden.some((divisor) => D.mayBeZero(D.valueAt(divisor, root))));
+    const kept = roots.filter((root) => !isRuledOut(root, forbidden));
+    context.dropped.push(...roots.filter((root) => !kept.includes(root)).map((root) => ({ root, forbidden })));
+    return kept;
   });
   return sets.includes('all') ? 'all' : sets.flat();
 }
 
-function compare(first, second) {
+function compare(first, second, dropped) {
   if (first === 'all' || second === 'all') return first === second;
-  const isWithin = (roots, others) => roots.every((root) => others.some((other) => D.overlap(root, other)));
-  if (!isWithin(first, second) || !isWithin(second, first)) return false;
+  const missingFrom = (others, roots) => roots.filter((root) => !others.some((other) => D.overlap(root, other)));
+  const unmatched = [...missingFrom(second, first), ...missingFrom(first, second)];
+  // A true solution just beside an excluded value may share a wide disc with it in the other line.
+  const mayBeHidden = (one) =>
+    dropped.some(({ root, forbidden }) => D.overlap(one, root) && !isRuledOut(one, forbidden));
+  if (unmatched.length > 0) return unmatched.every(mayBeHidden) ? undefined : false;
   return [...first, ...second].every((root) => root.error <= WIDEST_DISC * Math.max(1, D.sizeOf(root))) || undefined;
 }
 
@@ -111,11 +119,11 @@ function compare(first, second) {
  * means "or". Two lines of ≠ rule out the same values. An `outcome` of 'all' or 'none' takes the place of `after`.
  */
 export function sameSolutions({ before, after, outcome, nonZero = [], variable, where }) {
-  const context = { variable, where };
+  const context = { variable, where, dropped: [] };
   try {
     const ruledOut = nonZero.map((tree) => asFraction(tree, context).top);
     const stated = outcome === 'none' ? [] : (outcome ?? solutionsOf(after, context, ruledOut));
-    return compare(solutionsOf(before, context, ruledOut), stated);
+    return compare(solutionsOf(before, context, ruledOut), stated, context.dropped);
   } catch (error) {
     if (error !== CANNOT_TELL) throw error;
     return undefined;

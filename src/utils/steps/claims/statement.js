@@ -1,5 +1,8 @@
+import { toNumber } from '../../algebra/canonical.js';
+import { toCanonical } from '../../algebra/toCanonical.js';
 import { measure } from '../../expr/measure.js';
 import { collect, some } from '../../expr/traverse.js';
+import * as W from '../../expr/written.js';
 import { compareMeasures, sameValues } from '../compare.js';
 import { antiderivative } from './antiderivative.js';
 
@@ -7,6 +10,13 @@ const ORDERS = { '<': [-1], '>': [1], '≤': [-1, 0], '≥': [0, 1], '≠': [-1,
 const APPROXIMATE_TOLERANCE = 1e-6;
 
 const hasIndefiniteIntegral = (tree) => some(tree, (node) => node.type === 'integral' && node.args.length === 1);
+
+/** Sides that doubles cannot part, as in 10⁹⁹ + 1 > 10⁹⁹. */
+function holdsExactly(left, op, right) {
+  const gap = W.sub(left, right);
+  if (some(gap, (node) => node.type === 'rounded' || node.type === 'sym')) return undefined;
+  return ORDERS[op].includes(Math.sign(toNumber(toCanonical(gap))));
+}
 
 function holds(left, op, right, { variable, where }) {
   if (op === '=') {
@@ -18,7 +28,8 @@ function holds(left, op, right, { variable, where }) {
   const order = compareMeasures(a, b);
   if (order === undefined) return undefined;
   if (op === '≈') return order === 0 || Math.abs(a.value - b.value) <= APPROXIMATE_TOLERANCE * Math.abs(a.value);
-  return ORDERS[op]?.includes(order);
+  const isExcluded = order === 0 && ORDERS[op]?.includes(0) === false;
+  return isExcluded && a.error + b.error > 0 ? holdsExactly(left, op, right) : ORDERS[op]?.includes(order);
 }
 
 /** Every link of every relation in the line holds, as in D = (−6)² − 4·1·2 = 28 > 0. Links to an undefined name such as D are passed over. */

@@ -275,7 +275,7 @@ export default {
       imaginary: 'Ningún número real tiene cuadrado negativo, así que usa {{unit}}.',
       exact: '{{square}} es el cuadrado de {{root}}, así que la raíz desaparece.',
       fraction: 'El denominador de {{fraction}} es un cuadrado, así que saca la raíz arriba y abajo por separado.',
-      squareFactor: '{{split}}, así que extrae de la raíz el factor cuadrado {{factor}}.',
+      squareFactor: '{{split}}, y {{factor}} es un cuadrado perfecto, así que su raíz sale delante.',
     },
     fraction: {
       changeSigns:
@@ -657,7 +657,7 @@ export default {
     },
     triangle: {
       half: 'La fórmula de Herón usa el semiperímetro, así que calcúlalo ahora.',
-      area: 'Por la fórmula de Herón, resta cada lado del semiperímetro, multiplica los cuatro números y saca la raíz cuadrada.',
+      area: 'Por la fórmula de Herón, resta cada lado del semiperímetro. Multiplica las tres diferencias y el semiperímetro, y saca la raíz cuadrada.',
       impossible:
         'Estos lados no forman un triángulo. La suma de los dos más cortos debe ser mayor que el tercero, pero {{comparison}}.',
     },

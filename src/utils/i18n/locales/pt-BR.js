@@ -273,7 +273,7 @@ export default {
       imaginary: 'Nenhum número real tem quadrado negativo, então use {{unit}}.',
       exact: '{{square}} é o quadrado de {{root}}, então o radical desaparece.',
       fraction: 'O denominador de {{fraction}} é um quadrado, então extraia a raiz em cima e embaixo separadamente.',
-      squareFactor: '{{split}}, então tire da raiz o fator quadrado {{factor}}.',
+      squareFactor: '{{split}}, e {{factor}} é um quadrado perfeito, então sua raiz vai para a frente do radical.',
     },
     fraction: {
       changeSigns:
@@ -655,7 +655,7 @@ export default {
     },
     triangle: {
       half: 'A fórmula de Heron usa o semiperímetro, então calcule-o agora.',
-      area: 'Pela fórmula de Heron, subtraia cada lado do semiperímetro, multiplique os quatro números e extraia a raiz quadrada.',
+      area: 'Pela fórmula de Heron, subtraia cada lado do semiperímetro. Multiplique as três diferenças e o semiperímetro e extraia a raiz quadrada.',
       impossible:
         'Estes lados não formam um triângulo. A soma dos dois menores deve ser maior que o terceiro, mas {{comparison}}.',
     },

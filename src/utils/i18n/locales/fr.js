@@ -281,7 +281,7 @@ export default {
       imaginary: 'Aucun réel n’a un carré négatif, donc utilise {{unit}}.',
       exact: '{{square}} est le carré de {{root}}, donc le radical disparaît.',
       fraction: 'Le dénominateur de {{fraction}} est un carré, donc prends la racine en haut et en bas séparément.',
-      squareFactor: '{{split}}, donc fais sortir de la racine le facteur carré {{factor}}.',
+      squareFactor: '{{split}}, et {{factor}} est un carré parfait, donc sa racine passe devant le radical.',
     },
     fraction: {
       changeSigns:
@@ -667,7 +667,7 @@ export default {
     },
     triangle: {
       half: 'La formule de Héron utilise le demi-périmètre, donc calcule-le maintenant.',
-      area: 'D’après la formule de Héron, retranche chaque côté du demi-périmètre, multiplie les quatre nombres, puis prends la racine carrée.',
+      area: 'D’après la formule de Héron, retranche chaque côté du demi-périmètre. Multiplie les trois différences et le demi-périmètre, puis prends la racine carrée.',
       impossible:
         'Ces côtés ne forment pas un triangle. La somme des deux plus courts doit dépasser le troisième, or {{comparison}}.',
     },

@@ -274,7 +274,7 @@ export default {
       imaginary: 'Nessun numero reale ha quadrato negativo, quindi usa {{unit}}.',
       exact: '{{square}} è il quadrato di {{root}}, quindi la radice sparisce.',
       fraction: 'Il denominatore di {{fraction}} è un quadrato, quindi estrai la radice sopra e sotto separatamente.',
-      squareFactor: '{{split}}, quindi porta fuori dalla radice il fattore quadrato {{factor}}.',
+      squareFactor: '{{split}}, e {{factor}} è un quadrato perfetto, quindi la sua radice va davanti al radicale.',
     },
     fraction: {
       changeSigns:
@@ -657,7 +657,7 @@ export default {
     },
     triangle: {
       half: 'La formula di Erone usa il semiperimetro, quindi calcolalo ora.',
-      area: 'Per la formula di Erone, sottrai ogni lato dal semiperimetro, moltiplica i quattro numeri ed estrai la radice quadrata.',
+      area: 'Per la formula di Erone, sottrai ogni lato dal semiperimetro. Moltiplica le tre differenze e il semiperimetro, poi estrai la radice quadrata.',
       impossible:
         'Questi lati non formano un triangolo. La somma dei due più corti deve superare il terzo, ma {{comparison}}.',
     },

@@ -4,7 +4,7 @@ import { Card, Column, memoByValue, space } from '../ui/index.js';
 import { Paced, Pacer } from './Paced.js';
 import { DraggingContext } from './context.js';
 
-const SUMMARY_BEATS = 6;
+const SUMMARY_BEATS = 4;
 
 const SummarySentence = memoByValue(Sentence);
 

@@ -1022,7 +1022,7 @@ export default {
       squeeze:
         'Un facteur oscille mais reste borné. Encadre l’expression par deux autres plus simples : si elles ont la même limite, l’expression aussi.',
       logarithm:
-        'La variable est dans l’exposant. Écris la puissance en base e, ce qui fait apparaître un produit, et cherche la limite de ce produit.',
+        'La variable est dans l’exposant. Écris la puissance en base e, ce qui change son exposant en un produit, et cherche la limite de ce produit.',
       lhopital:
         'Quand le numérateur et le dénominateur tendent tous deux vers 0, ou tous deux vers l’infini, la règle de L’Hôpital compare leurs vitesses de variation.',
       series:

@@ -1008,7 +1008,7 @@ export default {
       squeeze:
         'Un fattore oscilla ma resta limitato. Racchiudi l’espressione tra due più semplici: se hanno lo stesso limite, lo ha anche l’espressione.',
       logarithm:
-        'La variabile è all’esponente. Scrivi la potenza in base e, così compare un prodotto, e trova il limite di quel prodotto.',
+        'La variabile è all’esponente. Scrivi la potenza in base e, così l’esponente diventa un prodotto, e trova il limite di quel prodotto.',
       lhopital:
         'Se numeratore e denominatore tendono entrambi a 0, o entrambi a infinito, la regola di De L’Hôpital confronta la rapidità con cui variano.',
       series:

@@ -87,21 +87,29 @@ function SearchResults({ query, navigation }) {
   );
 }
 
+/** On its own, so that a solve redraws only this part of the hidden screen. */
+function Continue({ navigation }) {
+  const { t } = useWording();
+  const sessions = useSlice('sessions').filter((session) => findCalculator(calculatorKeyOf(session)));
+  return (
+    <Section title={t('ui.home.continue')} hint={t('ui.home.continueHint')}>
+      {sessions.slice(0, CONTINUE_COUNT).map((session) => (
+        <Session key={session.id} session={session} navigation={navigation} />
+      ))}
+    </Section>
+  );
+}
+
 function Overview({ navigation }) {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const columns = (useTwoPanes() ? 4 : 2) / (fontScale > 1.3 ? 2 : 1);
-  const sessions = useSlice('sessions').filter((session) => findCalculator(calculatorKeyOf(session)));
   const starred = useSlice('favorites').flatMap(({ calculatorKey }) =>
     ENTRIES.filter(({ key }) => key === calculatorKey),
   );
   return (
     <>
-      <Section title={t('ui.home.continue')} hint={t('ui.home.continueHint')}>
-        {sessions.slice(0, CONTINUE_COUNT).map((session) => (
-          <Session key={session.id} session={session} navigation={navigation} />
-        ))}
-      </Section>
+      <Continue navigation={navigation} />
       <Section title={t('ui.home.favorites')} hint={t('ui.home.favoritesHint')}>
         {starred.map((entry) => (
           <Entry key={entry.key} testID="favorite" entry={entry} navigation={navigation} />

@@ -268,7 +268,7 @@ export default {
       imaginary: 'Tak ada bilangan real yang kuadratnya negatif, jadi pakai {{unit}}.',
       exact: '{{square}} adalah kuadrat dari {{root}}, jadi tanda akar hilang.',
       fraction: 'Penyebut {{fraction}} adalah bilangan kuadrat, jadi akarkan pembilang dan penyebut masing-masing.',
-      squareFactor: '{{split}}, jadi keluarkan faktor kuadrat {{factor}} dari akar.',
+      squareFactor: '{{split}}, dan {{factor}} adalah kuadrat sempurna, jadi akarnya pindah ke depan.',
     },
     fraction: {
       changeSigns: 'Ubah semua tanda di pembilang dan penyebut agar penyebut positif. Tanda ± sudah mencakup keduanya.',
@@ -649,7 +649,7 @@ export default {
     },
     triangle: {
       half: 'Rumus Heron memakai setengah keliling, jadi cari itu sekarang.',
-      area: 'Menurut rumus Heron, kurangkan tiap sisi dari setengah keliling, kalikan keempat bilangan, lalu akarkan.',
+      area: 'Menurut rumus Heron, kurangkan tiap sisi dari setengah keliling. Kalikan ketiga selisih dan setengah keliling itu, lalu akarkan.',
       impossible:
         'Sisi-sisi ini tak membentuk segitiga. Jumlah dua sisi terpendek harus melebihi sisi ketiga, tetapi {{comparison}}.',
     },
@@ -992,7 +992,7 @@ export default {
       squeeze:
         'Satu faktor berosilasi tetapi terbatas. Apit ekspresi dengan dua ekspresi lebih sederhana: jika limit keduanya sama, itulah limitnya.',
       logarithm:
-        'Variabel ada di eksponen. Tulis pangkat dengan basis e sehingga muncul hasil kali, lalu cari limit hasil kali itu.',
+        'Variabel ada di eksponen. Tulis pangkat dengan basis e sehingga eksponennya menjadi hasil kali, lalu cari limit hasil kali itu.',
       lhopital:
         'Jika pembilang dan penyebut sama-sama menuju 0, atau sama-sama membesar tanpa batas, aturan L’Hôpital membandingkan laju perubahannya.',
       series:

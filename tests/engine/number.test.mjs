@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { spend, withinBudget } from '../../src/utils/number/budget.js';
+import { cancellingFactor, gcd } from '../../src/utils/number/integers.js';
 import * as Q from '../../src/utils/number/rational.js';
 import { toPlain } from '../../src/utils/notation/plain.js';
 import * as W from '../../src/utils/expr/written.js';
@@ -12,6 +13,13 @@ test('fractions stay exact across the edge of safe doubles', () => {
   const fraction = fc.tuple(whole, whole.filter(Boolean)).map(([n, d]) => Q.of(n, d));
   const undoes = (a, b) => Q.equals(Q.sub(Q.add(a, b), b), a) && (Q.isZero(b) || Q.equals(Q.div(Q.mul(a, b), b), a));
   fc.assert(fc.property(fraction, fraction, undoes), seeded(2000));
+});
+
+test('long decimals cancel as far as Euclid would take them', () => {
+  const exponent = fc.oneof(fc.bigInt(0n, 9n), fc.bigInt(0n, 120n));
+  const multiple = (others) => fc.tuple(exponent, exponent, others).map(([i, j, rest]) => 2n ** i * 5n ** j * rest);
+  const agrees = (n, d) => cancellingFactor(n, d) === gcd(n, d);
+  fc.assert(fc.property(multiple(fc.bigInt()), multiple(fc.constantFrom(1n, 1n, 3n, 77n)), agrees), seeded(2000));
 });
 
 test('a huge power is refused before it is computed', () => {

@@ -1,14 +1,37 @@
 // Splits a polynomial into linear and quadratic factors over the rationals.
 // Candidates come from its roots in doubles, and exact division confirms each one.
 import { spend } from '../number/budget.js';
-import { exactRoot } from '../number/integers.js';
+import { exactRoot, toDouble } from '../number/integers.js';
 import * as Q from '../number/rational.js';
 import * as P from './polynomial.js';
 
 const MAX_SWEEPS = 200;
+// Small enough that a difference of two products of remainders is exact in doubles.
+const PRIME = 33554393;
+
+/**
+ * Euclid's algorithm on p and p′ modulo a prime, where the numbers cannot grow. `p` has whole coefficients.
+ * True proves that it has no repeated root, and false says nothing.
+ */
+function provesSquareFree(p) {
+  spend(p.length * p.length);
+  let dividend = p.map(({ n }) => (typeof n === 'number' ? n % PRIME : toDouble(n % BigInt(PRIME))));
+  let divisor = dividend.slice(1).map((c, i) => (c * (i + 1)) % PRIME);
+  while (divisor.length > 1 && P.leading(divisor) !== 0) {
+    while (dividend.length >= divisor.length) {
+      const shift = dividend.length - divisor.length;
+      const top = dividend.pop();
+      dividend = dividend.map((c, i) => (c * P.leading(divisor) - top * (divisor[i - shift] ?? 0)) % PRIME);
+    }
+    [dividend, divisor] = [divisor, dividend];
+  }
+  return P.leading(divisor) !== 0;
+}
 
 /** Yun's method: [{factor, power}], whose factors have no repeated or shared roots. */
 export function squareFreeParts(p) {
+  const whole = P.degree(p) > 1 && P.primitive(p);
+  if (whole && provesSquareFree(whole)) return [{ factor: whole, power: 1 }];
   const parts = [];
   let repeated = P.gcd(p, P.derivative(p));
   let distinct = P.divide(p, repeated).quotient;

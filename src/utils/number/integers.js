@@ -2,6 +2,8 @@
 import { spend } from './budget.js';
 
 const MAX_SAFE = BigInt(Number.MAX_SAFE_INTEGER);
+const BITS_PER_SHIFT = 48;
+const FEW_FIVES = 5n ** 8n;
 const LARGEST_TRIAL_DIVISOR = 2000;
 
 export const fitsDouble = (big) => big <= MAX_SAFE && big >= -MAX_SAFE;
@@ -11,8 +13,14 @@ export const toDouble = (whole) => (typeof whole === 'number' ? whole : Number(S
 
 export const compact = (big) => (fitsDouble(big) ? toDouble(big) : big);
 
-export const bitLength = (whole) =>
-  typeof whole === 'number' ? Math.log2(Math.abs(whole) + 1) : whole.toString(16).length * 4;
+/** A BigInt counts four bits for each character in hexadecimal. Shifting is far quicker than printing it on Hermes. */
+export function bitLength(whole) {
+  if (typeof whole === 'number') return Math.log2(Math.abs(whole) + 1);
+  let bits = whole < 0n ? 4 : 0;
+  let rest = whole < 0n ? -whole : whole;
+  for (; rest > MAX_SAFE; bits += BITS_PER_SHIFT) rest >>= BigInt(BITS_PER_SHIFT);
+  return bits + 4 * rest.toString(16).length;
+}
 
 /** Takes two doubles or two BigInts. */
 export function gcd(a, b) {
@@ -22,6 +30,21 @@ export function gcd(a, b) {
     b = rest;
   }
   return a < 0 ? -a : a;
+}
+
+const twosIn = (big) => big & -big;
+
+/** Whether a positive BigInt has no prime factors but 2 and 5, like the denominator of a decimal. */
+function dividesPowerOfTen(big) {
+  const twos = twosIn(big);
+  const mostFives = Math.ceil((bitLength(big) - bitLength(twos) + 4) / Math.log2(5));
+  return (twos * 5n ** BigInt(mostFives)) % big === 0n;
+}
+
+/** The gcd of a BigInt and a positive one. A decimal can only cancel 2s and 5s, which spares Euclid's long divisions. */
+export function cancellingFactor(n, d) {
+  const fives = !fitsDouble(d) && dividesPowerOfTen(d) ? gcd(n, FEW_FIVES) : FEW_FIVES;
+  return fives === FEW_FIVES ? gcd(n, d) : twosIn(n | d) * (fives === 1n ? fives : gcd(d, fives));
 }
 
 export const lcm = (a, b) => (a / gcd(a, b)) * b;

@@ -1,6 +1,6 @@
 // Exact fractions {n, d} in lowest terms with d > 0. Both parts are safe doubles, or both are BigInts.
 import { OUT_OF_BUDGET, UNDEFINED, spend } from './budget.js';
-import { bitLength, fitsDouble, gcd, toDouble } from './integers.js';
+import { bitLength, cancellingFactor, fitsDouble, gcd, toDouble } from './integers.js';
 
 const MAX_BITS = 8192;
 const safe = Number.isSafeInteger;
@@ -14,9 +14,9 @@ function fromBig(n, d) {
   const bits = bitLength(n) + bitLength(d);
   if (bits > 2 * MAX_BITS) throw OUT_OF_BUDGET;
   spend(2 + bits / 16 + (bits * bits) / 16384);
-  const divisor = d < 0n ? -gcd(n, d) : gcd(n, d);
-  const top = n / divisor;
-  const bottom = d / divisor;
+  const divisor = d < 0n ? -cancellingFactor(n, -d) : cancellingFactor(n, d);
+  const top = divisor === 1n ? n : n / divisor;
+  const bottom = divisor === 1n ? d : d / divisor;
   return fitsDouble(top) && fitsDouble(bottom) ? fraction(toDouble(top), toDouble(bottom)) : fraction(top, bottom);
 }
 
@@ -64,7 +64,10 @@ export function add(a, b) {
     const d = a.d * (b.d / shared);
     if (safe(left) && safe(right) && safe(left + right) && safe(d)) return of(left + right, d);
   }
-  return fromBig(BigInt(a.n) * BigInt(b.d) + BigInt(b.n) * BigInt(a.d), BigInt(a.d) * BigInt(b.d));
+  const common = gcd(BigInt(a.d), BigInt(b.d));
+  const aScale = BigInt(b.d) / common;
+  const bScale = BigInt(a.d) / common;
+  return fromBig(BigInt(a.n) * aScale + BigInt(b.n) * bScale, BigInt(a.d) * aScale);
 }
 
 export function mul(a, b) {

@@ -14,6 +14,7 @@ import {
   isRational,
   isRoot,
   isSumPower,
+  mapTerms,
   polynomialOf,
   powerOf,
   smallest,
@@ -32,7 +33,7 @@ export function collectTerms(value) {
     const brackets = C.factorsOf(term).filter(isSumPower);
     return brackets.length && brackets.every(isWorthOpening) ? expand(term) : term;
   };
-  const all = C.add(...C.termsOf(value).map(opened));
+  const all = mapTerms(value, opened);
   if (C.equals(all, value)) return value;
   const oneByOne = C.termsOf(value).reduce((sum, term) => {
     const next = C.add(sum, C.neg(term), opened(term));
@@ -70,17 +71,19 @@ function withPlainBrackets(term) {
   return C.mul(...C.factorsOf(term).map((factor) => (isLoose(factor) ? lowestTerms(factor) : factor)));
 }
 
+const hasNoBrackets = (term) => C.factorsOf(term).every((factor) => C.baseOf(factor).kind !== 'add');
+
 function shortestForm(terms, kernel) {
   const sum = C.add(...terms);
   if (C.isOne(kernel) && terms.every(isPolynomial)) return sum;
-  const isPlain = terms.length === 1 && C.factorsOf(sum).every((factor) => C.baseOf(factor).kind !== 'add');
-  if (isPlain) return sum;
+  if (terms.length === 1 && hasNoBrackets(sum)) return sum;
   const best = smallest([lowestTerms(sum), ...(C.isOne(kernel) ? rationalForms(sum) : [])]);
   return C.size(best) <= C.size(sum) - WORTHWHILE_SAVING ? best : C.add(...terms.map(withPlainBrackets));
 }
 
 /** Puts each group of like terms over one denominator, with its common factor in front, where that is shorter. */
 export function factorGroups(value) {
+  if (value.kind !== 'add' && hasNoBrackets(value)) return value;
   const groups = new Map();
   for (const term of C.termsOf(value)) {
     const kernel = kernelOf(term);

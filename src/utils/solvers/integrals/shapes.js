@@ -43,6 +43,12 @@ export function hasPart(a, test) {
 export const replaceParts = (a, replacementOf) =>
   hasX(a) ? (replacementOf(a) ?? C.mapArgs(a, (arg) => replaceParts(arg, replacementOf))) : a;
 
+/** The sum with a new term wherever `change` returns one. */
+export function mapTerms(sum, change) {
+  const changed = (term) => change(term) ?? term;
+  return sum.kind === 'add' ? C.mapArgs(sum, changed) : C.add(changed(sum));
+}
+
 export const isAlgebraic = (a) =>
   !hasPart(a, (part) => part.kind === 'fn' || (part.kind === 'pow' && !C.isNum(part.args[1])));
 export const isRational = (a) =>

@@ -11,6 +11,7 @@ import {
   isExponential,
   isLogOrInverse,
   isRoot,
+  mapTerms,
   powerOf,
   replaceParts,
   smallest,
@@ -98,18 +99,19 @@ function plainLogarithm(inside, context) {
 /** Drops constant factors and needless bars from logarithms, and brings powers in front. */
 export function simplifyLogarithms(value, { range, integrand }) {
   const context = { f: value, range };
-  const terms = C.termsOf(value).map((term) => {
+  return mapTerms(value, (term) => {
+    if (!term.key.includes('ln(')) return undefined;
     const [coefficient, log] = asLogarithm(term);
     if (log && !C.contains(integrand, log))
       return C.add(...timesTerms(coefficient, C.termsOf(plainLogarithm(insideOf(log), context))));
     const hasBars = (part) => C.isFn(part, 'ln') && C.isFn(part.args[0], 'abs');
     return replaceParts(term, (part) => (hasBars(part) ? logOfSize(insideOf(part), context) : undefined));
   });
-  return C.add(...terms);
 }
 
 /** k ln|a| − k ln|b| is k ln|a/b|. */
 export function mergeLogarithms(value, { range, integrand }) {
+  if (value.key.indexOf('ln(') === value.key.lastIndexOf('ln(')) return value;
   const logs = C.termsOf(value)
     .map((term) => [term, ...asLogarithm(term)])
     .filter(([, , log]) => log && insideOf(log).kind !== 'mul' && !C.contains(integrand, log));

@@ -2,7 +2,18 @@
 import * as C from '../../algebra/canonical.js';
 import { expand } from '../../algebra/expand.js';
 import { lowestTerms } from './lowestTerms.js';
-import { U, X, coefficients, hasPart, isRational, replaceParts, smallest, splitConstant, square } from './shapes.js';
+import {
+  U,
+  X,
+  coefficients,
+  hasPart,
+  isRational,
+  mapTerms,
+  replaceParts,
+  smallest,
+  splitConstant,
+  square,
+} from './shapes.js';
 import { compactTrig, familyOf, functionsOf, hasTrig, inSinesAndCosines, roleOf, trigCallsIn } from './trigForms.js';
 
 /** A term as [coefficient, argument], if it is a constant multiple of an arctangent. */
@@ -10,8 +21,6 @@ function asArctangent(term) {
   const [coefficient, call] = term.key.includes('atan(') ? splitConstant(term) : [];
   return call && C.isFn(call, 'atan') ? [coefficient, call.args[0]] : [];
 }
-
-const mapTerms = (value, change) => C.add(...C.termsOf(value).map((term) => change(term) ?? term));
 
 /** arctan(tan θ) is θ plus a constant on each branch. */
 export const undoInverses = (value) =>
@@ -39,6 +48,7 @@ function asOneSquare(sum) {
 export function useIdentities(value) {
   if (!hasTrig(value)) return value;
   return mapTerms(value, (term) => {
+    if (!hasTrig(term)) return undefined;
     const squared = C.mapArgs(term, (part) => replaceParts(part, asOneSquare));
     const isNested = hasPart(squared, (part) => part.kind === 'add' && hasTrig(part)) && squared.kind !== 'fn';
     const forms = [squared, compactTrig(squared)];

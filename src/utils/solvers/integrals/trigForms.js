@@ -31,8 +31,9 @@ export function fromSineAndCosine(call, sine, cosine) {
 export const inSinesAndCosines = (a) =>
   replaceParts(a, (part) => {
     if (!roleOf(part)) return undefined;
-    const { sin, cos } = functionsOf(familyOf(part), part.args[0]);
-    return fromSineAndCosine(part, sin, cos);
+    if (isWave(part)) return part;
+    const { suffix } = familyOf(part);
+    return fromSineAndCosine(part, C.fn(`sin${suffix}`, part.args[0]), C.fn(`cos${suffix}`, part.args[0]));
   });
 
 /** A product of powers of one angle's functions as {family, angle, m, n}, meaning sinᵐ·cosⁿ. */

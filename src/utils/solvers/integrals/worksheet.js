@@ -21,6 +21,11 @@ function withSurdsBelow(written) {
   return W.div(above.length ? W.mul(...above) : W.num(1), W.mul(...(left > 1 ? [W.num(left)] : []), surd, ...below));
 }
 
+function writtenIn(letter, a) {
+  const tree = SURD.test(a.key) ? withSurdsBelow(toWritten(a)) : toWritten(a);
+  return letter === 'x' ? tree : plugIn(tree, 'x', W.sym(letter));
+}
+
 const ARRANGEMENT = new Set(['add', 'mul', 'neg', 'group']);
 
 const AS_POWERS = { sqrt: ['pow', 'div', 1, 2], cbrt: ['pow', 'div', 1, 3], exp: ['pow', 'e'] };
@@ -61,12 +66,19 @@ export function scaled(coefficient, tree) {
 
 /**
  * `letter` stands for the search's x, `taken` lists the letters in use, and `where` says what they stand for.
- * `inParts` keeps the letter u free inside an integration by parts.
+ * `inParts` keeps the letter u free inside an integration by parts. `forms` holds what this solution has written so far.
  */
-export function worksheet(derivation, { letter, taken = [letter], where = {}, done = [], factor = C.ONE, inParts }) {
+export function worksheet(
+  derivation,
+  { letter, taken = [letter], where = {}, done = [], factor = C.ONE, inParts, forms = new Map() },
+) {
   function show(a) {
-    const tree = SURD.test(a.key) ? withSurdsBelow(toWritten(a)) : toWritten(a);
-    return letter === 'x' ? tree : plugIn(tree, 'x', W.sym(letter));
+    if (a.args.length === 0) return writtenIn(letter, a);
+    const key = `${letter} ${a.key}`;
+    if (!forms.has(key)) forms.set(key, writtenIn(letter, a));
+    // A step marks its new terms by identity, so each use gets a root of its own.
+    const tree = forms.get(key);
+    return W.withArgs(tree, tree.args);
   }
   function shown(params = {}) {
     const written = {};
@@ -98,7 +110,7 @@ export function worksheet(derivation, { letter, taken = [letter], where = {}, do
     },
     freeLetter: (choices) => choices.find((choice) => !taken.includes(choice)) ?? `${choices[0]}${taken.length}`,
     changed: (changes, other = derivation) =>
-      worksheet(other, Object.assign({ letter, taken, where, done, factor, inParts }, changes)),
+      worksheet(other, Object.assign({ letter, taken, where, done, factor, inParts, forms }, changes)),
 
     /** Parameters may be canonical nodes, here and in every step of a worksheet. */
     note: (rule, params, math, options) => derivation.note(rule, shown(params), math, options),

@@ -19,7 +19,7 @@ export const definiteCalculators = [
         ? { field: 'upper', reason: msg('definite.sameInfinity') }
         : undefined,
     problem: ({ expression: { tree, variable }, lower, upper }) => W.integral(tree, variable, lower.tree, upper.tree),
-    solve: ({ expression, lower, upper }) => solveDefinite({ ...expression, lower, upper }),
+    solve: ({ expression: { tree, variable }, lower, upper }) => solveDefinite({ tree, variable, lower, upper }),
     // Room for the search for an antiderivative and for quadrature, one after the other.
     budget: 600000,
     examples: [

@@ -24,7 +24,7 @@ function infinite(tree) {
  * With the `infinity` option ±∞ is allowed, and has no `exact`. Other options go to the parser.
  */
 export function readConstant(text, options) {
-  const { tree } = parse(text, { ...options, constant: true });
+  const { tree } = parse(text, Object.assign({ constant: true }, options));
   const fail = (key, params) => {
     throw new InputError(msg(key, params), 0, text.length);
   };

@@ -57,14 +57,9 @@ export function solve(calculator, values) {
       () =>
         withinBudget(calculator.budget ?? SOLVE_BUDGET, () => calculator.solve(values)) ?? unsolved('solution.tooBig'),
     ) ?? unsolved('solution.undefined');
-  return {
-    status: 'ok',
-    problem: calculator.problem(values),
-    steps: [],
-    results: [],
-    warnings: [],
-    values: {},
-    estimate: false,
-    ...solution,
-  };
+  const problem = calculator.problem(values);
+  return Object.assign(
+    { status: 'ok', problem, steps: [], results: [], warnings: [], values: {}, estimate: false },
+    solution,
+  );
 }

@@ -109,6 +109,12 @@ export function zeroSearch(variable, from, to) {
     return Array.from({ length: count }, (_, i) => ((first + i + FIRST_ZERO[name]) * Math.PI - b) / a);
   }
 
+  /** The zeros of the polynomials inside a tree, where a peak may be too narrow for the grid. */
+  function centres(tree) {
+    if (!mentions(tree, variable) || tree.type === 'sym') return [];
+    return floatCoefficients(tree, variable) ? candidates(tree) : pointsOf(tree.args, centres);
+  }
+
   function scannedZeros(tree) {
     const slopes = [];
     for (let last = tree; slopes.length < 2 && countNodes(last) < LARGEST_TO_DIFFERENTIATE;) {
@@ -120,8 +126,10 @@ export function zeroSearch(variable, from, to) {
     const breaks = singular(tree);
     const zeros = [...breaks];
     base ??= baseGrid(low, high);
+    const peaks = centres(tree).filter((x) => !breaks.some((other) => samePoint(x, other)));
+    const points = peaks.length ? distinct([...base, ...peaks]) : base;
     for (let i = 0; i <= breaks.length; i++) {
-      const coarse = gridBetween(base, breaks[i - 1] ?? -Infinity, breaks[i] ?? Infinity);
+      const coarse = gridBetween(points, breaks[i - 1] ?? -Infinity, breaks[i] ?? Infinity);
       const fine = followWaves(coarse, phases, pointsLeft);
       pointsLeft -= (fine ?? coarse).length;
       if (!fine) pointsLeft /= 2;

@@ -60,6 +60,16 @@ test('quadrature finds a narrow peak at the zero of any part', () => {
   assertClose(valuesOf(...definite('e^(-1e8(cos x - x)^2)', '0', '3')).value, 1.05905898e-4, 1e-6);
 });
 
+test('the roots beside a narrow peak are found', () => {
+  const { roots } = solved('graph/features', {
+    expression: 'e^(-1e6(x - 3.3)^2) - 0.5',
+    xMin: '-10',
+    xMax: '10',
+  }).values;
+  assert.equal(roots.length, 2);
+  assertClose(roots[1], 3.3 + Math.sqrt(Math.LN2) / 1000);
+});
+
 test('an estimate that rounding has spoilt is withheld', () => {
   for (const problem of [
     definite('(1 - cos x)/x^2', '0', '1e-6'),
@@ -82,6 +92,8 @@ test('a thin triangle has no false step', () => {
 test('a matrix with irrational entries of very different sizes keeps its small results', () => {
   const { eigenvalues } = valuesOf('matrix/eigenvalues', { a: '-1 0 -2 2\n-2 1e12 3 -1\n0 0 0 -1\n0 e √2 2' });
   assertClose(eigenvalues[0][0], -1, 1e-9);
+  const close = valuesOf('matrix/eigenvalues', { a: 'ln2 pi 1e12\npi 1e12 1e-9\n-1 1e-9 1e12' }).eigenvalues;
+  assert.ok(close.every(([, imaginary]) => imaginary === 0));
   const { inverse } = valuesOf('matrix/inverse', { a: '1 -1 3 0\n2 ln2 -1 -2\n-1 3 1e12 0\n1 1 0 2' });
   assertClose(inverse[0][1], 1 / (4 + Math.LN2), 1e-10);
 });
@@ -89,6 +101,9 @@ test('a matrix with irrational entries of very different sizes keeps its small r
 test('true steps at extreme sizes are not called false', () => {
   assertClose(valuesOf('trigonometry/functions', { angle: '1e99', unit: 'deg' }).cos, Math.sin(Math.PI / 18));
   assertClose(valuesOf(...limit('((x + 2)x)^2', '1e-99')).limit, 4e-198);
+  assertClose(valuesOf(...limit('x^3', '1e99')).limit, 1e297);
+  assertClose(valuesOf(...limit('(x - x)^(2/3) - 1/x', '1e12')).limit, -1e-12);
+  assert.equal(valuesOf(...definite('sin(pi)', '1', '2')).value, 0);
   assertClose(valuesOf(...equation('2999999997/(x - 7) = 6/(x + 3)')).roots[0][0], -3.00000002);
 });
 

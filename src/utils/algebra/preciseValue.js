@@ -1,17 +1,26 @@
 // The value of a canonical constant in long numbers, for where doubles cancel, as in 10⁸ − √(10¹⁶ − 1), or overflow.
+import { spend } from '../number/budget.js';
 import * as L from '../number/precise.js';
 import * as Q from '../number/rational.js';
 import { realPower } from '../expr/functions.js';
 
-const PRECISIONS = [160, 1280];
+const PRECISIONS = [160, 800];
 const ENOUGH_BITS = 72;
 const NEGLIGIBLE_EXPONENT = -200;
+const COST_OF_A_FUNCTION = 100;
+const MAX_REMEMBERED = 64;
+
+// A series asks about the same hidden zero again and again.
+const remembered = new Map();
+
+const costOf = ({ kind, args }) =>
+  args.reduce((total, arg) => total + costOf(arg), kind === 'fn' || kind === 'pow' ? COST_OF_A_FUNCTION : 2);
 
 function functionsTo(bits) {
   const whole = (n) => L.fromFraction(Q.of(n), bits);
   const [one, two] = [whole(1), whole(2)];
   const sub = (a, b) => L.add(a, L.neg(b));
-  const leg = (u) => L.sqrt(sub(one, L.mul(u, u)), bits);
+  const leg = (u) => L.sqrt(sub(one, L.mul(u, u)));
   const ratio = (above, below) => (u) => L.div(above ? table[above](u) : one, table[below](u));
   const table = {
     abs: L.abs,
@@ -33,8 +42,8 @@ function functionsTo(bits) {
     coth: ratio('cosh', 'sinh'),
     sech: ratio(undefined, 'cosh'),
     csch: ratio(undefined, 'sinh'),
-    asinh: (u) => L.ln(L.add(u, L.sqrt(L.add(L.mul(u, u), one), bits))),
-    acosh: (u) => L.ln(L.add(u, L.sqrt(sub(L.mul(u, u), one), bits))),
+    asinh: (u) => L.ln(L.add(u, L.sqrt(L.add(L.mul(u, u), one)))),
+    acosh: (u) => L.ln(L.add(u, L.sqrt(sub(L.mul(u, u), one)))),
     atanh: (u) => L.div(L.ln(L.div(L.add(one, u), sub(one, u))), two),
   };
   return table;
@@ -44,6 +53,7 @@ function power([base, exponent], bits) {
   const v = longValue(exponent, bits);
   if (base.name === 'e') return L.exp(v, bits);
   const u = longValue(base, bits);
+  if (exponent.key === '1/2') return L.sqrt(u);
   const size = L.pow(L.abs(u), v, bits);
   const sign = u.m > 0n ? 1 : realPower(-1, L.toNumber(v));
   if (Number.isNaN(sign)) throw L.LOST;
@@ -62,8 +72,7 @@ export function longValue(a, bits) {
   throw L.LOST;
 }
 
-/** The double nearest to a constant, 0 where hundreds of digits cancel, or undefined where it cannot be found. */
-export function preciseValue(a) {
+function refined(a) {
   let value;
   for (const bits of PRECISIONS) {
     try {
@@ -75,4 +84,13 @@ export function preciseValue(a) {
     }
   }
   return value?.e < NEGLIGIBLE_EXPONENT ? 0 : undefined;
+}
+
+/** The double nearest to a constant, 0 where hundreds of digits cancel, or undefined where it cannot be found. */
+export function preciseValue(a) {
+  // Charged even when remembered, so that an answer never depends on what was solved before.
+  spend(costOf(a));
+  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+  if (!remembered.has(a.key)) remembered.set(a.key, refined(a));
+  return remembered.get(a.key);
 }

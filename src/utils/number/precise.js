@@ -1,6 +1,5 @@
 // Long binary numbers {m, e}, worth m·2^e, for the rare values that doubles spoil. A number keeps only the bits
 // that are known, give or take the last few, so a short `m` shows that its digits have cancelled.
-import { spend } from './budget.js';
 import { toDouble } from './integers.js';
 import * as Q from './rational.js';
 
@@ -24,7 +23,6 @@ const inUnits = (a, e) => (a.m === 0n || e > sizeOf(a) ? 0n : shifted(a.m, a.e -
 
 function cut(a, bits) {
   const e = sizeOf(a) - bits;
-  spend(1 + bits / 256);
   return { m: inUnits(a, e), e };
 }
 
@@ -42,7 +40,6 @@ export function add(a, b) {
 export function mul(a, b) {
   if (isExactlyZero(a) || isExactlyZero(b)) return ZERO;
   const e = a.e + b.e + Math.max(bitsOf(a), bitsOf(b));
-  spend(1 + (e - a.e - b.e) / 256);
   return { m: shifted(a.m * b.m, a.e + b.e - e), e };
 }
 
@@ -55,6 +52,9 @@ export function div(a, b) {
 
 export const fromFraction = ({ n, d }, bits) =>
   n === 0 ? ZERO : div(cut({ m: BigInt(n), e: 0 }, bits), cut({ m: BigInt(d), e: 0 }, bits));
+
+export const toFraction = ({ m, e }) =>
+  m === 0n ? Q.ZERO : Q.of(shifted(m, Math.max(0, e)), shifted(1n, Math.max(0, -e)));
 
 export function toNumber(a) {
   const e = sizeOf(a) - 64;
@@ -69,10 +69,8 @@ const unitsOf = (value, one) => (BigInt(Math.round(value * 2 ** 40)) * one) >> 4
 /** The Taylor terms of e^x added up by their place modulo 4, which gives cos and sin too. */
 function taylorSums(x, one) {
   const sums = [0n, 0n, 0n, 0n];
-  for (let k = 0, term = one; term !== 0n; term = (term * x) / (one * BigInt(++k))) {
-    spend();
-    sums[k % 4] += term;
-  }
+  const scale = BigInt(bitsOf({ m: one }) - 1);
+  for (let k = 0, term = one; term !== 0n; term = ((term * x) >> scale) / BigInt(++k)) sums[k % 4] += term;
   return sums;
 }
 
@@ -152,6 +150,14 @@ export function angle(x, y, bits) {
 /** For a base that is not negative. */
 export const pow = (base, exponent, bits) => exp(mul(exponent, ln(base)), bits);
 
-export function sqrt(a, bits) {
-  return mayBeZero(a) ? { m: 0n, e: Math.ceil(sizeOf(a) / 2) } : pow(a, fromFraction(Q.HALF, bits), bits);
+export function sqrt(a) {
+  const half = Math.ceil(sizeOf(a) / 2);
+  if (mayBeZero(a)) return { m: 0n, e: half };
+  if (a.m < 0n) throw LOST;
+  const reduced = { m: a.m, e: a.e - 2 * half };
+  const { m, e } = toPlaces(bitsOf(a), 0, (one, units) => {
+    const square = units(reduced) * one;
+    return refine(Math.sqrt(toNumber(reduced)), one, (y) => (2n * y * (square - y * y)) / (3n * y * y + square));
+  });
+  return { m, e: e + half };
 }

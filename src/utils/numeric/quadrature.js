@@ -29,9 +29,9 @@ export const boundsBlur = (from, to) => Math.abs((1e-14 * to) / (to - from)) || 
 
 /** The area that rounding in the integrand may add, as in (1 − cos x)/x² close to 0, between finite bounds. */
 export function roundingArea(tree, variable, from, to) {
-  if (to - from === Infinity) return 0;
+  if (!Number.isFinite(to - from)) return 0;
   const errors = UNEVEN_SHARES.map((share) => measure(tree, variable, from + share * (to - from)).error);
-  return Math.min(...errors.map((error) => (Number.isFinite(error) ? error : 0))) * (to - from);
+  return Math.min(...errors.map((error) => (Number.isFinite(error) ? error : 0))) * Math.abs(to - from);
 }
 
 /** The stretch next to an open end that is closed in on. Out to infinity it starts past every landmark. */

@@ -6,7 +6,7 @@ import { evaluateConstant } from '../../expr/compile.js';
 import { measure } from '../../expr/measure.js';
 import { collect, plugIn, replace, rewrite, sameHead, sameTree, some } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
-import { boundsBlur, integrateNumerically } from '../../numeric/quadrature.js';
+import { boundsBlur, integrateNumerically, roundingArea } from '../../numeric/quadrature.js';
 import { directionsOf, sameLimit } from './sameLimit.js';
 
 const TOLERANCE = 1e-7;
@@ -23,7 +23,7 @@ const asImproper = (line) =>
 
 /**
  * {line, size, blur} with a number for each integral, or DIVERGES, or undefined if quadrature cannot tell.
- * `blur` is how far the rounding of close bounds may move it.
+ * `blur` is how far rounding, of close bounds or in the integrand, may move it.
  */
 function withIntegralsWorked(line) {
   let [worked, size, blur] = [line, 0, 0];
@@ -34,7 +34,7 @@ function withIntegralsWorked(line) {
     if (!result || result.diverges) return result && DIVERGES;
     worked = replace(worked, integral, W.rounded(result.value));
     size += result.size;
-    blur += result.size * boundsBlur(from, to) || 0;
+    blur += result.size * boundsBlur(from, to) + 16 * roundingArea(f, integral.variable, from, to) || 0;
   }
   return { line: worked, size, blur };
 }

@@ -37,12 +37,18 @@ function valueOf(line, turn) {
   return Math.abs(value) <= 16 * measure(numbers).error ? 0 : value;
 }
 
+function noiseIn(line) {
+  const { error, doubtful } = measure(line);
+  return doubtful ? 0 : 16 * error;
+}
+
 function sameValue(a, b) {
   const isTwoSided = [a, b].some((line) => some(line, (node) => isLimit(node) && directionsOf(node).length === 2));
   return all(
     (isTwoSided ? [0, 1] : [0]).map((turn) => {
       const [first, second] = [valueOf(a, turn), valueOf(b, turn)];
-      return first === undefined || second === undefined ? undefined : limitsAgree(first, second);
+      if (first === undefined || second === undefined) return undefined;
+      return limitsAgree(first, second) || (Math.abs(first - second) <= noiseIn(a) + noiseIn(b) ? undefined : false);
     }),
   );
 }

@@ -11,6 +11,15 @@ const BITS = 192;
 
 const settle = (a) => (L.mayBeZero(a) ? L.ZERO : a);
 
+/** A canonical constant as a long number. */
+export function toLong(exact, bits = BITS) {
+  try {
+    return settle(longValue(exact, bits));
+  } catch (error) {
+    throw error === L.LOST ? OUT_OF_BUDGET : error;
+  }
+}
+
 function toNumber(a) {
   const value = L.toNumber(a);
   if (a.m !== 0n && (value === 0 || !Number.isFinite(value))) throw OUT_OF_BUDGET;
@@ -29,17 +38,10 @@ function write(a) {
 export function decimals(entries) {
   const sizes = entries.filter(({ approx }) => approx !== 0).map(({ approx }) => Math.log2(Math.abs(approx)));
   const bits = BITS + Math.ceil(Math.sqrt(entries.length) * (Math.max(0, ...sizes) - Math.min(0, ...sizes)));
-  function read({ exact }) {
-    try {
-      return settle(longValue(exact, bits));
-    } catch (error) {
-      throw error === L.LOST ? OUT_OF_BUDGET : error;
-    }
-  }
   return {
     exact: false,
     remarks: () => [msg('matrix.inDecimals')],
-    read,
+    read: ({ exact }) => toLong(exact, bits),
     fromFraction: (fraction) => L.fromFraction(fraction, bits),
     add: (a, b) => settle(L.add(a, b)),
     mul: (a, b) => settle(L.mul(a, b)),
@@ -48,6 +50,7 @@ export function decimals(entries) {
     sign: ({ m }) => (m > 0n ? 1 : m < 0n ? -1 : 0),
     toFraction: () => undefined,
     toNumber,
+    toLong: (a) => a,
     write,
     writeInFull: write,
   };

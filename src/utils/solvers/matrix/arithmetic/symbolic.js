@@ -3,6 +3,7 @@ import { OUT_OF_BUDGET } from '../../../number/budget.js';
 import * as C from '../../../algebra/canonical.js';
 import { expand } from '../../../algebra/expand.js';
 import { toWritten } from '../../../algebra/toWritten.js';
+import { toLong } from './decimals.js';
 
 const MAX_TERMS = 8;
 // Terms that cancel this closely may hide a zero, as in ln 6 − ln 2 − ln 3, and would spoil the decimal.
@@ -59,6 +60,7 @@ export const symbolic = {
   toFraction: (a) => a.value,
   toCanonical: (a) => a,
   toNumber: (a) => C.toNumber(a),
+  toLong,
   write: toWritten,
   writeInFull: toWritten,
 };

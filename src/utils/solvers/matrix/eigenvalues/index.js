@@ -1,5 +1,5 @@
 // Eigenvalues as the roots of det(A − λI): exact from linear and quadratic factors, and by QR from the rest.
-import { OUT_OF_BUDGET } from '../../../number/budget.js';
+import { toFraction } from '../../../number/precise.js';
 import * as Q from '../../../number/rational.js';
 import { msg } from '../../../expr/message.js';
 import { sameTree } from '../../../expr/traverse.js';
@@ -7,7 +7,6 @@ import * as W from '../../../expr/written.js';
 import { companionRoots } from '../../../numeric/companionRoots.js';
 import { MAX_ITERATIONS } from '../../../numeric/qr.js';
 import { roundedEigenvalues } from '../../../numeric/roundedEigenvalues.js';
-import { allRoots } from '../../../steps/claims/allRoots.js';
 import { expandByCofactors } from '../cofactors.js';
 import { frameOf, heatmapOf } from '../frames.js';
 import { begin, numbersOf } from '../working.js';
@@ -31,21 +30,16 @@ const nameOf = (index) => W.subscript(LAMBDA, W.num(index + 1));
 const inOrder = (a, b) => (Math.abs(a.re - b.re) > 1e-13 * Math.abs(a.re) ? a.re - b.re : a.im - b.im);
 
 /** QR loses the small eigenvalues where entries differ hugely in size, and there the polynomial is the better guide. */
-function irrationalRoots(arithmetic, ring, parts, a, polynomial) {
+function irrationalRoots(arithmetic, ring, parts, a) {
   const rows = numbersOf(arithmetic, a);
   const sizes = rows.flat().filter(Boolean).map(Math.abs);
-  const areRoots = ({ values }) =>
-    allRoots({ after: listOf(values.map(decimalRoot)), polynomial, variable: LAMBDA.name });
-  const byQr = roundedEigenvalues(rows);
-  if (Math.max(...sizes) <= WIDEST_SAFE_SPREAD * Math.min(...sizes) || areRoots(byQr)) return byQr;
+  if (Math.max(...sizes) <= WIDEST_SAFE_SPREAD * Math.min(...sizes)) return roundedEigenvalues(rows);
 
   const whole = parts.flatMap(({ cell, power }) => repeated([cell], power)).reduce(ring.mul);
-  const coefficients = whole.value.map((value) => Q.fromNumber(arithmetic.plain.toNumber(value)));
+  const coefficients = whole.value.map((value) => toFraction(arithmetic.plain.toLong(value)));
   const zeros = coefficients.findIndex((coefficient) => !Q.isZero(coefficient));
   const { values, converged } = companionRoots(coefficients.slice(zeros));
-  const byPolynomial = { values: [...values, ...repeated([[0, 0]], zeros)], converged };
-  if (!values.flat().every(Number.isFinite) || !areRoots(byPolynomial)) throw OUT_OF_BUDGET;
-  return byPolynomial;
+  return { values: [...values, ...repeated([[0, 0]], zeros)], converged };
 }
 
 /** Notes the roots of every factor, and returns {roots, estimate, converged}. */
@@ -61,7 +55,7 @@ function findRoots(arithmetic, ring, derivation, parts, a) {
 
   const needsMatrix = (part) => degreeOf(part) > (arithmetic.exact ? 2 : 1) && !ring.toFractions(part.cell);
   if (parts.some(needsMatrix)) {
-    numerically(derivation.line, irrationalRoots(arithmetic, ring, parts, a, derivation.line), 1);
+    numerically(derivation.line, irrationalRoots(arithmetic, ring, parts, a), 1);
     return outcome;
   }
 

@@ -104,10 +104,9 @@ function workInOrder(derivation, problem) {
   return { method: 'theorem', exact: C.ZERO, approx: 0 };
 }
 
-function resultOf(integral, { exact, approx, diverges, estimate }) {
+function resultOf(integral, { exact, approx, diverges, estimate }, written) {
   if (diverges) return { text: msg(estimate ? 'definite.seemsToDiverge' : 'definite.diverges') };
   if (!exact) return { math: W.relation(integral, '≈', W.rounded(approx)) };
-  const written = writeValue(exact);
   if (!Number.isFinite(approx) || (approx === 0 && !C.isNum(exact))) return { math: W.eq(integral, written) };
   return {
     math: C.isNum(exact) ? exactAndDecimal(integral, exact, written) : W.eq(integral, written, W.rounded(approx)),
@@ -122,12 +121,13 @@ export function solveDefinite(problem) {
   const outcome = workInOrder(derivation, problem);
   const { reason, exact, approx, diverges, estimate = false } = outcome;
   if (reason) return { status: 'unsolved', results: [{ text: reason }] };
+  const written = exact && writeValue(exact);
   return {
     method: methodOf(outcome.method, variable),
     steps: derivation.steps,
-    results: [resultOf(integral, outcome)],
+    results: [resultOf(integral, outcome, written)],
     values: diverges ? { diverges } : { value: approx },
-    exact: exact && writeValue(exact),
+    exact: written,
     estimate,
     viz:
       Math.abs(approx) === Infinity

@@ -52,18 +52,21 @@ export function writeChoice(sheet, choice, rule) {
   const where = { ...sheet.where, [first]: sheet.show(choice.u), [second]: onlyWithDv };
   const chosen = W.list(W.eq(u, where[first]), W.eq(dv, sheet.differential(choice.dv)));
   sheet.note(rule, { factor: choice.u, u }, chosen, { where });
-  const found = W.list(W.eq(du, sheet.differential(slopeOf(choice.u))), W.eq(v, shownV));
+  const found = W.list(W.eq(du, sheet.differential(slopeOf(choice))), W.eq(v, shownV));
   sheet.note('integral.parts.pieces', { u, dv }, found, { where, substeps: stepsToV(sheet, choice) });
   return W.eq(W.integral(u, second), W.sub(W.mul(u, v), W.integral(v, first)));
 }
 
-function slopeOf(u) {
+function simplestSlope(u) {
   const slope = differentiate(u, X);
   return isPolynomial(slope) ? slope : smallest([slope, lowestTerms(slope)]);
 }
 
-function remainderOf({ u, v }) {
-  const product = C.mul(v, slopeOf(u));
+/** u′, kept on the choice, since the search and the steps both ask for it. */
+const slopeOf = (choice) => (choice.slope ??= simplestSlope(choice.u));
+
+function remainderOf(choice) {
+  const product = C.mul(choice.v, slopeOf(choice));
   return isAlgebraic(product) && !isPolynomial(product) ? lowestTerms(product) : product;
 }
 

@@ -17,7 +17,7 @@ const isEvenCount = (n) => n >= 0 && n % 2 === 0;
 
 /**
  * The ways to make one function u. Each keeps the factor `saved` for du, and leaves u^exponent and `count`
- * squares of `other`, each of which is `squared` in terms of u.
+ * squares of `other`, each of which is `squared()` in terms of u.
  */
 function waysToSubstitute({ sin, cos, tan, cot, sec, csc }, sign, m, n) {
   const u2 = square(U);
@@ -25,17 +25,17 @@ function waysToSubstitute({ sin, cos, tan, cot, sec, csc }, sign, m, n) {
   const half = (p, less) => (Q.toNumber(p) - less) / 2;
   const way = (u, saved, exponent, other, count, squared) => ({ u, saved, exponent, other, count, squared });
   const ways = [
-    way(sin, cos, m, cos, half(n, 1), C.sub(C.ONE, C.mul(sign, u2))),
-    way(cos, sin, n, sin, half(m, 1), C.add(C.mul(sign, C.sub(C.ONE, u2)))),
-    way(tan, square(sec), m, sec, half(k, 2), C.add(C.ONE, C.mul(sign, u2))),
-    way(cot, square(csc), n, csc, half(k, 2), C.add(u2, sign)),
+    way(sin, cos, m, cos, half(n, 1), () => C.sub(C.ONE, C.mul(sign, u2))),
+    way(cos, sin, n, sin, half(m, 1), () => C.add(C.mul(sign, C.sub(C.ONE, u2)))),
+    way(tan, square(sec), m, sec, half(k, 2), () => C.add(C.ONE, C.mul(sign, u2))),
+    way(cot, square(csc), n, csc, half(k, 2), () => C.add(u2, sign)),
   ];
   if (!isCounting(Q.toNumber(k))) return ways;
   const lower = Q.sub(k, Q.ONE);
   return [
     ...ways,
-    way(sec, C.mul(sec, tan), lower, tan, half(m, 1), C.add(C.mul(sign, C.sub(u2, C.ONE)))),
-    way(csc, C.mul(csc, cot), lower, cot, half(n, 1), C.sub(u2, sign)),
+    way(sec, C.mul(sec, tan), lower, tan, half(m, 1), () => C.add(C.mul(sign, C.sub(u2, C.ONE)))),
+    way(csc, C.mul(csc, cot), lower, cot, half(n, 1), () => C.sub(u2, sign)),
   ];
 }
 
@@ -45,7 +45,8 @@ function saveFactor(goal, functions, { family, m, n }) {
     .filter(({ count }) => Number.isInteger(count) && count >= 0)
     .sort((a, b) => cost(a) - cost(b));
   if (!way) return undefined;
-  const { u, saved, exponent, other, count, squared } = way;
+  const { u, saved, exponent, other, count } = way;
+  const squared = way.squared();
   const rest = C.mul(power(U, exponent), power(squared, count));
   const plan = substitute(goal, u, C.mul(rest, C.div(saved, differentiate(u, X))), {
     rule: 'integral.substitution.saved',

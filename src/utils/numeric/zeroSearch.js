@@ -5,7 +5,7 @@ import { compile, evaluateConstant } from '../expr/compile.js';
 import { FUNCTIONS } from '../expr/functions.js';
 import { lower } from '../expr/lower.js';
 import { slopeOf } from '../expr/slope.js';
-import { countNodes, mentions } from '../expr/traverse.js';
+import { countNodes, mentions, sameTree } from '../expr/traverse.js';
 import * as W from '../expr/written.js';
 import { floatCoefficients, polynomialTurns } from './polynomialTurns.js';
 import { baseGrid, followWaves, gridBetween, phasesOf } from './searchGrid.js';
@@ -70,6 +70,8 @@ export function zeroSearch(variable, from, to) {
   const margin = (x) => 1e-3 * (Math.abs(x) || Math.min(1, end - start) || 1);
   const low = start - margin(start);
   const high = end + margin(end);
+  // One divisor or radicand often stands in several terms.
+  const searched = [];
   let base;
   let pointsLeft = MAX_POINTS;
   let complete = true;
@@ -151,8 +153,12 @@ export function zeroSearch(variable, from, to) {
     }
     const parts = vanishingParts(tree);
     if (parts) return pointsOf(parts, candidates);
+    const twin = searched.find((earlier) => sameTree(earlier.tree, tree));
+    if (twin) return twin.zeros;
     const p = floatCoefficients(tree, variable);
-    return inRange(p ? polynomialZeros(tree, p) : (waveZeros(tree) ?? scannedZeros(tree)));
+    const zeros = inRange(p ? polynomialZeros(tree, p) : (waveZeros(tree) ?? scannedZeros(tree)));
+    searched.push({ tree, zeros });
+    return zeros;
   });
 
   const singular = remembered((tree) => {

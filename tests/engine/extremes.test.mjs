@@ -6,6 +6,7 @@ import { toCanonical } from '../../src/utils/algebra/toCanonical.js';
 import { judgeAttempt, readAttempt } from '../../src/utils/calculators/answerChecks.js';
 import { findCalculator } from '../../src/utils/calculators/registry.js';
 import { readInputs } from '../../src/utils/calculators/run.js';
+import { realPower } from '../../src/utils/expr/functions.js';
 import * as W from '../../src/utils/expr/written.js';
 import { checkStep } from '../../src/utils/steps/check.js';
 import { tryRequest } from './fuzzing.mjs';
@@ -116,6 +117,11 @@ test('an exponent that only looks variable takes no logarithm of a negative base
   valuesOf(...derivative('x^(0x)'));
   const { answer } = solved(...derivative('x^(x - x + 3)'));
   assert.equal(C.toNumber(C.sub(toCanonical(answer), canonical('3x^2'))), 0);
+});
+
+test('a tiny exponent is not taken for 0 on a negative base', () => {
+  assert.ok(Number.isNaN(realPower(-2, 1e-13)));
+  valuesOf(...derivative('(7x - 5)^3^(x + 5)'));
 });
 
 test('a recurring decimal is not read as a product', () => {

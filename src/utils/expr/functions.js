@@ -183,7 +183,8 @@ export function realPower(base, exponent) {
   if (base === 0) return exponent > 0 ? 0 : NaN;
   for (let denominator = 1; denominator < 100; denominator += 2) {
     const numerator = Math.round(exponent * denominator);
-    if (Math.abs(exponent * denominator - numerator) < 1e-12) return (numerator % 2 ? -1 : 1) * (-base) ** exponent;
+    if (Math.abs(exponent * denominator - numerator) <= 1e-12 * Math.min(1, Math.abs(numerator)))
+      return (numerator % 2 ? -1 : 1) * (-base) ** exponent;
   }
   return NaN;
 }

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import {
   Snackbar,
   TITLE_FONT,
   ToastProvider,
+  useWording,
 } from '../components/ui/index.js';
 import { StoreProvider, useDispatch, useSlice } from '../redux/Store.js';
 import { openStorage } from '../redux/persistence.js';
@@ -26,7 +27,7 @@ import { useLanguage } from './useLanguage.js';
 SplashScreen.preventAutoHideAsync();
 
 function Notice() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useDispatch();
   const [notice] = useSlice('notices');
   return notice ? <Snackbar text={t(`ui.notice.${notice}`)} onDismiss={() => dispatch(dismissNotice(notice))} /> : null;

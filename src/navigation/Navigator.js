@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
-import { ErrorBoundary, useReducedMotion, useTheme } from '../components/ui/index.js';
+import { ErrorBoundary, useReducedMotion, useTheme, useWording } from '../components/ui/index.js';
 import { CalculatorScreen } from '../screens/CalculatorScreen.js';
 import { FailedScreen } from '../screens/FailedScreen.js';
 import { FormulasScreen } from '../screens/FormulasScreen.js';
@@ -26,7 +25,7 @@ const guarded = ({ children, navigation }) => (
 );
 
 function Tabs() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -50,7 +49,7 @@ function Tabs() {
 }
 
 export function Navigator() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors, dark, rtl } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const base = dark ? DarkTheme : DefaultTheme;

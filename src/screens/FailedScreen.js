@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { AppText, Button, Pane, Screen } from '../components/ui/index.js';
+import { AppText, Button, Pane, Screen, useWording } from '../components/ui/index.js';
 
 /** Stands in for a screen that failed to draw. */
 export function FailedScreen({ onRetry, onBack }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen title={t('ui.appName')} onBack={onBack}>
       <Pane>

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { FormulaCard } from '../components/formulas/FormulaCard.js';
 import {
@@ -23,8 +22,7 @@ import { openEntry } from './routes.js';
 const ALL = { key: 'all', titleKey: 'formulas.all' };
 
 function FormulaList({ navigation, onlyBookmarked }) {
-  const { t } = useTranslation();
-  const { text } = useWording();
+  const { t, text } = useWording();
   const dispatch = useDispatch();
   const marks = useSlice('bookmarks');
   const [query, setQuery] = useState('');
@@ -71,7 +69,7 @@ function FormulaList({ navigation, onlyBookmarked }) {
 }
 
 export function FormulasScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [onlyBookmarked, setOnlyBookmarked] = useState(false);
   const filter = (
     <View style={{ marginEnd: space.sm, flexShrink: 1 }}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EntryRow, ModuleTile } from '../components/home/Entries.js';
 import {
@@ -36,7 +35,7 @@ function Section({ title, hint, children }) {
 }
 
 function Entry({ entry, navigation, testID }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const module = findModule(entry.key);
   return (
     <EntryRow
@@ -51,7 +50,7 @@ function Entry({ entry, navigation, testID }) {
 }
 
 function Session({ session, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { key, titleKey, fields } = findCalculator(calculatorKeyOf(session));
   const typed = fields
     .filter(({ name, kind }) => kind !== 'choice' && session.inputs[name])
@@ -73,8 +72,7 @@ function Session({ session, navigation }) {
 }
 
 function SearchResults({ query, navigation }) {
-  const { t } = useTranslation();
-  const { text } = useWording();
+  const { t, text } = useWording();
   const matches = matcher(query);
   const found = ENTRIES.filter(({ key, titleKey }) => matches(`${t(titleKey)} ${t(findModule(key).titleKey)}`));
   if (found.length === 0) return <AppText tone="muted">{text(msg('ui.noMatches', { query }))}</AppText>;
@@ -101,7 +99,7 @@ function Continue({ navigation }) {
 }
 
 function Overview({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { fontScale } = useTheme();
   const columns = (useTwoPanes() ? 4 : 2) / (fontScale > 1.3 ? 2 : 1);
   const starred = useSlice('favorites').flatMap(({ calculatorKey }) =>
@@ -134,7 +132,7 @@ function Overview({ navigation }) {
 }
 
 export function HomeScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [query, setQuery] = useState('');
   const settings = (
     <IconButton icon="options-outline" label={t('ui.settings.title')} onPress={() => navigation.navigate('Settings')} />

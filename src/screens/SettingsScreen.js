@@ -1,7 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MathLabel } from '../components/math/index.js';
-import { AppText, Button, Card, Chips, Pane, Row, Screen, Stepper, space, useToast } from '../components/ui/index.js';
+import {
+  AppText,
+  Button,
+  Card,
+  Chips,
+  Pane,
+  Row,
+  Screen,
+  Stepper,
+  space,
+  useToast,
+  useWording,
+} from '../components/ui/index.js';
 import { useDispatch, useSlice } from '../redux/Store.js';
 import { clearHistory } from '../redux/sessions.js';
 import { DECIMALS_RANGE, SETTING_CHOICES, changeSetting } from '../redux/settings.js';
@@ -17,7 +29,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(({ tag, name }) => ({
 }));
 
 function Choice({ name, options, value }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useDispatch();
   const settings = useSlice('settings');
   const label = t(`ui.settings.${name}`);
@@ -36,7 +48,7 @@ function Choice({ name, options, value }) {
 }
 
 function ClearHistory() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useDispatch();
   const toast = useToast();
   const [asking, setAsking] = useState(false);

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findCalculator } from '../../utils/calculators/registry.js';
 import { msg } from '../../utils/expr/message.js';
@@ -8,8 +7,7 @@ import { useSharing } from '../solution/CopyShare.js';
 import { AppText, Button, Card, IconButton, Row, space, useWording } from '../ui/index.js';
 
 export const FormulaCard = memo(function FormulaCard({ formula, bookmarked, onBookmark, onOpen }) {
-  const { t } = useTranslation();
-  const { text } = useWording();
+  const { t, text } = useWording();
   const { copy } = useSharing();
   const { id, nameKey, build, variables, calculatorKey } = formula;
   const tree = useMemo(() => build(), [build]);

@@ -8,7 +8,7 @@ import { abridged, chain, withDecimal, writeNumber } from './writing.js';
 export const FULL_LIST = 24;
 const MOST_FREQUENT_ROWS = 6;
 
-export const quartile = (number) => W.subscript(W.sym('Q'), W.num(number));
+const quartile = (number) => W.subscript(W.sym('Q'), W.num(number));
 
 const writtenAt = (column, index) => writeNumber(valueAt(column, index), column.notation);
 

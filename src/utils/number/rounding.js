@@ -52,9 +52,24 @@ export function roundForDisplay(value, decimals, scale = 0) {
   };
 }
 
+/** The decimal of a fraction that is not whole, where doubles can hold its digits, as they can for most. */
+function shortDecimal({ n, d }, maxDigits) {
+  for (let places = 1, scale = 10; Number.isSafeInteger(scale); places++, scale *= 10) {
+    if (scale % d !== 0) continue;
+    const whole = Math.abs(n) * (scale / d);
+    const digits = String(whole);
+    return Number.isSafeInteger(whole) && digits.length <= maxDigits
+      ? placePoint(digits, digits.length - places)
+      : undefined;
+  }
+  return undefined;
+}
+
 /** All the digits of a fraction's size if it ends within `maxDigits` significant ones, such as "0.125" for 1/8. */
 export function terminatingDecimal(value, maxDigits = 20) {
   if (Q.isInteger(value)) return Q.toText(Q.abs(value));
+  const short = Q.isSmall(value) && shortDecimal(value, maxDigits);
+  if (short) return short;
   const { digits, exponent, complete } = Q.leadingDigits(value, maxDigits);
   return complete ? placePoint(digits, exponent + 1).replace(/\.?0*$/, '') : undefined;
 }

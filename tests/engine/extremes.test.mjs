@@ -102,6 +102,7 @@ test('a matrix with irrational entries of very different sizes keeps its small r
 test('true steps at extreme sizes are not called false', () => {
   assertClose(valuesOf('trigonometry/functions', { angle: '1e99', unit: 'deg' }).cos, Math.sin(Math.PI / 18));
   assertClose(valuesOf(...limit('((x + 2)x)^2', '1e-99')).limit, 4e-198);
+  assert.equal(valuesOf(...limit('cbrt((1^(1/2))^x)', '1e99')).limit, 1);
   assertClose(valuesOf(...limit('x^3', '1e99')).limit, 1e297);
   assertClose(valuesOf(...limit('(x - x)^(2/3) - 1/x', '1e12')).limit, -1e-12);
   assert.equal(valuesOf(...definite('sin(pi)', '1', '2')).value, 0);

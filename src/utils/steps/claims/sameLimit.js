@@ -38,8 +38,8 @@ function valueOf(line, turn) {
 }
 
 function noiseIn(line) {
-  const { error, doubtful } = measure(line);
-  return doubtful ? 0 : 16 * error;
+  const isNumber = !some(line, isLimit) && Number.isFinite(evaluateConstant(line));
+  return isNumber ? 16 * measure(line).error || 0 : 0;
 }
 
 function sameValue(a, b) {

@@ -10,7 +10,7 @@ const CELL_BUDGET = 6000;
 const TOLERANCE = 1e-8;
 const TRUSTED_DIGITS = 9;
 const MOST_POLES_NAMED = 4;
-// Where in its strip each rule takes the height; a trapezium has two.
+// Where in its strip each rule takes the height; a trapezoid has two.
 const SAMPLE_PLACES = { left: [0], right: [1], midpoint: [0.5], trapezoid: [0, 1] };
 
 export const SUM_RULES = Object.keys(SAMPLE_PLACES);

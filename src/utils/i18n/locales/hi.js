@@ -496,7 +496,7 @@ export default {
       cramer: 'क्रेमर का नियम',
       eigenvalueEquation: 'आइगेन मान और आइगेन सदिश',
       characteristicEquation: 'अभिलाक्षणिक समीकरण',
-      rankNullity: 'जाति–शून्यता (रैंक–नलिटी) प्रमेय',
+      rankNullity: 'कोटि–शून्यता (रैंक–नलिटी) प्रमेय',
     },
     meaning: {
       coefficients: 'द्विघात व्यंजक के गुणांक, क्रम से',
@@ -574,7 +574,7 @@ export default {
       eigenvalue: 'आइगेन मान',
       eigenvector: 'आइगेन सदिश, शून्येतर',
       identity: 'तत्समक आव्यूह',
-      rank: 'जाति (रैंक)',
+      rank: 'कोटि (रैंक)',
       nullity: 'शून्य समष्टि की विमा',
       columns: 'स्तंभों की संख्या',
     },

@@ -75,6 +75,7 @@ test('an estimate that rounding has spoilt is withheld', () => {
   for (const problem of [
     definite('(1 - cos x)/x^2', '0', '1e-6'),
     definite('e^(x^2)', '1', '1.000000000001'),
+    definite('sqrt((x + 2)(x - 1))', '0.999999999999', '3'),
     limit('(x - 1)/(x - 1.000000000000000001)', '1'),
     limit('sin(x)/(x - 3.141592653589793)', 'pi'),
     limit('ln x', '1.00000000000000000001'),

@@ -2,6 +2,7 @@
 import { ifDefined, withinBudget } from '../../number/budget.js';
 import * as C from '../../algebra/canonical.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
+import { measure } from '../../expr/measure.js';
 import { msg } from '../../expr/message.js';
 import * as W from '../../expr/written.js';
 import { integralPieces } from '../../numeric/integralPieces.js';
@@ -47,12 +48,22 @@ function isOddAboutZero({ tree, variable, lower, upper }) {
   return ifDefined(() => C.isZero(C.add(f, C.substitute(f, x, C.neg(x)))));
 }
 
+/** Whether a bound lies outside the domain by too little for the search to part it from the edge. */
+const startsOutside = ({ tree, variable, lower, upper }) =>
+  [lower.approx, upper.approx].some((x, i) => {
+    const inside = x + (i ? -1 : 1) * 1e-14 * Math.abs(x);
+    if (!(inside > lower.approx && inside < upper.approx)) return false;
+    const { value, doubtful } = measure(tree, variable, inside);
+    return Number.isNaN(value) && !doubtful;
+  });
+
 /** For rising bounds: {method, exact?, approx?, diverges?, estimate?}, or {reason} where there is no result. */
 function work(derivation, problem) {
   const { tree, variable, lower, upper } = problem;
   const layout = integralPieces(tree, variable, lower.approx, upper.approx);
   if (layout.gap)
     return undecided('definite.noValues', { from: W.rounded(layout.gap.from.x), to: W.rounded(layout.gap.to.x) });
+  if (startsOutside(problem)) return undecided('definite.undecided');
   const parts = partsOf(problem, layout);
   const isImproper = parts.some(openEndOf);
   const found = ifDefined(() => withinBudget(EXACT_BUDGET, () => evaluateParts(parts, variable)));

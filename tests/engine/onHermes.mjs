@@ -1,4 +1,4 @@
-/* global INPUT, print */
+/* global INPUT */
 import { outcome } from '../../scripts/lib/outcome.mjs';
 
 print(JSON.stringify(INPUT.map(outcome)));

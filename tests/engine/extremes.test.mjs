@@ -152,3 +152,9 @@ test('solutions are read however commas and spaces part them', () => {
   assert.equal(verdictOf(equation('2x = 3'), '1,5'), 'correct');
   assert.equal(verdictOf(equation('x = 1200'), '1,200'), 'correct');
 });
+
+test('a bound just short of a pole gives the exact value or none, never a spoilt estimate', () => {
+  assertClose(valuesOf(...definite('x/(x-1)', '0.999999999999', 'ln 2')).value, 26.14278123463349);
+  assert.equal(solved(...definite('e^x/(x-1)', '0', '0.999999999999')).status, 'unsolved');
+  assertClose(valuesOf(...definite('e^x/(x-1)', '0', '0.9999')).value, -22.8711904731, 1e-8);
+});

@@ -27,11 +27,18 @@ export function compileToEdges(tree, variable) {
 /** The share of an integral that is unsure because its bounds, close beside their size, lose digits as doubles. */
 export const boundsBlur = (from, to) => Math.abs((1e-14 * to) / (to - from)) || 0;
 
-/** The area that rounding in the integrand may add, as in (1 − cos x)/x² close to 0, between finite bounds. */
+/** The sliver gained or lost where a bound is rounded to a double, which matters just short of a pole. */
+function sliverAt(tree, variable, bound) {
+  const { value, doubtful } = measure(tree, variable, bound);
+  return doubtful || !Number.isFinite(bound) ? 0 : Math.abs(value * bound) * Number.EPSILON || 0;
+}
+
+/** The area that rounding may add: at the bounds, and in an integrand such as (1 − cos x)/x² close to 0. */
 export function roundingArea(tree, variable, from, to) {
-  if (!Number.isFinite(to - from)) return 0;
+  const slivers = sliverAt(tree, variable, from) + sliverAt(tree, variable, to);
+  if (!Number.isFinite(to - from)) return slivers;
   const errors = UNEVEN_SHARES.map((share) => measure(tree, variable, from + share * (to - from)).error);
-  return Math.min(...errors.map((error) => (Number.isFinite(error) ? error : 0))) * Math.abs(to - from);
+  return slivers + Math.min(...errors.map((error) => (Number.isFinite(error) ? error : 0))) * Math.abs(to - from);
 }
 
 /** The stretch next to an open end that is closed in on. Out to infinity it starts past every landmark. */

@@ -20,6 +20,8 @@ const EXACT_BUDGET = 250000;
 const LONGEST_USEFUL_VALUE = 90;
 const CHECK_TOLERANCE = 1e-8;
 const SHOWN_TOLERANCE = 1e-5;
+// Quadrature's error estimate is generous, but rounding really does lose about what it says.
+const ROUNDING_TOLERANCE = 1e-6;
 
 const undecided = (key, params) => ({ reason: msg(key, params) });
 
@@ -37,9 +39,9 @@ function confirmedDecimal(exact, numeric, { tree, variable, lower, upper }) {
 /** Whether quadrature alone knows the digits that would be shown. An estimate of 0 is held against the whole area. */
 function isSure({ value, size, error }, { tree, variable, lower, upper }) {
   const rounding = roundingArea(tree, variable, lower.approx, upper.approx);
-  return (
-    error + rounding + boundsBlur(lower.approx, upper.approx) * size <= SHOWN_TOLERANCE * (Math.abs(value) || size)
-  );
+  const scale = Math.abs(value) || size;
+  const doubt = error + rounding + boundsBlur(lower.approx, upper.approx) * size;
+  return doubt <= SHOWN_TOLERANCE * scale && rounding <= ROUNDING_TOLERANCE * scale;
 }
 
 function isOddAboutZero({ tree, variable, lower, upper }) {

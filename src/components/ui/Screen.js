@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   pushedTitle: { fontSize: 22, lineHeight: 30 },
   title: { flexGrow: 1, flexShrink: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, paddingHorizontal: space.xs },
-  barWithoutBack: { paddingStart: space.md },
+  barWithoutBack: { flexWrap: 'wrap', paddingStart: space.md },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { width: '100%', alignSelf: 'center', gap: space.md, paddingHorizontal: space.md, paddingTop: space.xs },
 });

@@ -158,3 +158,12 @@ test('a bound just short of a pole gives the exact value or none, never a spoilt
   assert.equal(solved(...definite('e^x/(x-1)', '0', '0.999999999999')).status, 'unsolved');
   assertClose(valuesOf(...definite('e^x/(x-1)', '0', '0.9999')).value, -22.8711904731, 1e-8);
 });
+
+test('a limit is never followed through points where a power of zero has no value', () => {
+  assert.equal(valuesOf(...limit('cot(x)^x', '-inf')).limit, 'none');
+  assert.notEqual(solved(...limit('0^x', '-inf')).values.limit, 'inf');
+});
+
+test('a far tail keeps its digits', () => {
+  assertClose(valuesOf(...definite('1/(x^2+2x+8)', '1e12', 'inf')).value, 1 / (1e12 + 1), 1e-9);
+});

@@ -4,13 +4,16 @@ import * as Q from '../../number/rational.js';
 import * as C from '../../algebra/canonical.js';
 import { toCanonical } from '../../algebra/toCanonical.js';
 import { toWritten } from '../../algebra/toWritten.js';
-import { collect, mentions, rewrite } from '../../expr/traverse.js';
+import { collect, mentions, rewrite, some } from '../../expr/traverse.js';
 import * as W from '../../expr/written.js';
 import { ABOUT_LIMITS } from './approach.js';
 import { hasValue, isInfinite, outcomeTree, sameOutcome } from './outcome.js';
 
 const PERIODIC = new Set(['sin', 'cos', 'tan', 'cot', 'sec', 'csc']);
 const PHASES_IN_TWELFTHS = [0, 6, 12, 18, 3, 9, 4, 2];
+
+/** 0ˣ has no value for a negative x, so such points may not be on the graph at all. */
+const isPowerOfZero = ({ type, args }) => type === 'pow' && args[0].value?.n === 0;
 
 export const isPeriodic = (node) => PERIODIC.has(node.name);
 
@@ -37,7 +40,7 @@ export function oscillation(goal) {
       return W.fn(node.name, toWritten(C.add(C.sub(angles[i], moving[i]), C.mul(C.div(ratios[i], unit), phase))));
     });
     const value = ifDefined(() => toWritten(toCanonical(frozen)));
-    const solved = value && goal.solve(value);
+    const solved = value && !some(value, isPowerOfZero) && goal.solve(value);
     return solved && hasValue(solved.outcome) ? { phase, frozen, value, ...solved } : undefined;
   }
 

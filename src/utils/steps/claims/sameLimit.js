@@ -29,17 +29,19 @@ function valueOf(line, turn) {
     const places = placesOf(line);
     return seriesLimit(line.args[0], places[turn] ?? places[0]);
   }
-  const numberFor = (limit) => W.rounded(Number(valueOf(limit, turn)));
-  const numbers = rewrite(line, (node) => (isLimit(node) ? numberFor(node) : undefined));
+  const numbers = withLimitsWorked(line, turn);
   if (some(numbers, overflows)) return undefined;
   const value = evaluateConstant(numbers);
   if (!Number.isFinite(value)) return Number.isNaN(value) ? undefined : value;
   return Math.abs(value) <= 16 * measure(numbers).error ? 0 : value;
 }
 
-function noiseIn(line) {
-  const isNumber = !some(line, isLimit) && Number.isFinite(evaluateConstant(line));
-  return isNumber ? 16 * measure(line).error || 0 : 0;
+const withLimitsWorked = (line, turn) =>
+  rewrite(line, (node) => (isLimit(node) ? W.rounded(Number(valueOf(node, turn))) : undefined));
+
+function noiseIn(line, turn) {
+  const numbers = withLimitsWorked(line, turn);
+  return Number.isFinite(evaluateConstant(numbers)) ? 16 * measure(numbers).error || 0 : 0;
 }
 
 function sameValue(a, b) {
@@ -48,7 +50,10 @@ function sameValue(a, b) {
     (isTwoSided ? [0, 1] : [0]).map((turn) => {
       const [first, second] = [valueOf(a, turn), valueOf(b, turn)];
       if (first === undefined || second === undefined) return undefined;
-      return limitsAgree(first, second) || (Math.abs(first - second) <= noiseIn(a) + noiseIn(b) ? undefined : false);
+      return (
+        limitsAgree(first, second) ||
+        (Math.abs(first - second) <= noiseIn(a, turn) + noiseIn(b, turn) ? undefined : false)
+      );
     }),
   );
 }

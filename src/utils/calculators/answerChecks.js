@@ -2,7 +2,7 @@
 // message, with `judge(attempt, values, solve)`, which gives {verdict, reason?, evidence?}.
 import { ifDefined, withinBudget } from '../number/budget.js';
 import { evaluateConstant } from '../expr/compile.js';
-import { InputError, msg } from '../expr/message.js';
+import { InputError, ifReadable, msg } from '../expr/message.js';
 import { plugIn } from '../expr/traverse.js';
 import * as W from '../expr/written.js';
 import { judgeAntiderivative, judgeDerivative } from '../solvers/attempt/functions.js';
@@ -42,15 +42,6 @@ function readNumber(text, { locale }) {
   const { tree } = readValue(text, { locale, constant: true, infinity: true });
   if (Number.isNaN(evaluateConstant(tree))) throw new InputError(msg('input.undefinedValue'));
   return { tree, shown: tree };
-}
-
-function ifReadable(read) {
-  try {
-    return read();
-  } catch (error) {
-    if (!(error instanceof InputError)) throw error;
-    return undefined;
-  }
 }
 
 export const rootsCheck = check({

@@ -1,6 +1,6 @@
 // The cell grid behind a matrix field: {text, height, width, cells, passedOver}. `cells` is always the largest size,
 // so that cells cut off by shrinking come back. `text` is the field's input for the part in view.
-import { InputError } from '../expr/message.js';
+import { ifReadable } from '../expr/message.js';
 import { readConstant } from './fields.js';
 import { MAX_MATRIX_SIZE, readGrid, writeGrid } from './matrixText.js';
 import { isBlank } from './run.js';
@@ -13,15 +13,6 @@ const LONGEST_KEY = 3;
 
 const allCells = (textAt) =>
   Array.from({ length: MAX_MATRIX_SIZE }, (_, i) => Array.from({ length: MAX_MATRIX_SIZE }, (_, j) => textAt(i, j)));
-
-function ifReadable(read) {
-  try {
-    return read();
-  } catch (error) {
-    if (!(error instanceof InputError)) throw error;
-    return undefined;
-  }
-}
 
 export const cellsInView = ({ cells, height, width }) => cells.slice(0, height).map((row) => row.slice(0, width));
 

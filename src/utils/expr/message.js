@@ -13,3 +13,13 @@ export class InputError extends Error {
     this.length = length;
   }
 }
+
+/** Returns what `read` gives, or undefined if the input is bad. */
+export function ifReadable(read) {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    return undefined;
+  }
+}
